@@ -1,0 +1,29 @@
+const preset = require('jest-expo/android/jest-preset');
+
+const SCRIPT_PATTERN = '\\.[jt]sx?$';
+const [, babelOptions] = preset.transform[SCRIPT_PATTERN];
+
+module.exports = {
+  preset: 'jest-expo/android',
+  testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  transform: {
+    [SCRIPT_PATTERN]: [
+      'babel-jest',
+      {
+        presets: ['expo/internal/babel-preset'],
+        // Without supportsReactCompiler, tests would run components that the app compiles.
+        caller: { ...babelOptions.caller, supportsReactCompiler: true },
+      },
+    ],
+  },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@(assets|dev|test)/(.*)$': '<rootDir>/$1/$2',
+    '^lucide-react-native/icons/(.*)$':
+      '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+  fakeTimers: { enableGlobally: true },
+  // The first render of a route transforms the whole app when the Jest cache is empty.
+  testTimeout: 120_000,
+};
