@@ -18,11 +18,13 @@ const REPLIES_BY_CHAR = new Map([
 ]);
 const REPLY_DELAY_MS = 30;
 
+export const DEFAULT_CONNECT_DELAY_MS = 300;
+
 export type WriteBehavior = 'succeed' | 'fail' | 'stall';
 
 export class FakeRoverLink implements RoverLink {
   private devices: PairedDevice[] = [...PAIRED_ROVERS];
-  private connectDelayMs = 0;
+  private connectDelayMs = DEFAULT_CONNECT_DELAY_MS;
   private isRefusing = false;
   private isListFailing = false;
   private writeBehavior: WriteBehavior = 'succeed';

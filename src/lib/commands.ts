@@ -14,6 +14,8 @@ export const MODES = ['remote', 'voice', 'tilt'] as const;
 
 export type Mode = (typeof MODES)[number];
 
+export const MODE_LABELS: Record<Mode, string> = { remote: 'Remote', voice: 'Voice', tilt: 'Tilt' };
+
 export function isMovement(command: Command): boolean {
   return command !== 'stop';
 }

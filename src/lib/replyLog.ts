@@ -1,5 +1,4 @@
 export interface ReplyLine {
-  id: number;
   text: string;
   receivedAt: Date;
 }
@@ -26,16 +25,13 @@ function toDisplayText(text: string): string {
 
 /** Returns `log` with the text of one read appended. */
 export function appendReplyText(log: ReplyLog, text: string, receivedAt: Date): ReplyLog {
-  const lastLine = log.lines.at(-1);
-  const openLine = log.isLastLineOpen ? lastLine : undefined;
+  const openLine = log.isLastLineOpen ? log.lines.at(-1) : undefined;
   const closedLines = openLine ? log.lines.slice(0, -1) : log.lines;
-  const firstNewId = (closedLines.at(-1)?.id ?? 0) + 1;
 
   const segments = `${openLine?.text ?? ''}${text}`.split(/[\r\n]/);
   const newLines = segments
     .filter((segment) => segment !== '')
     .map((segment, index) => ({
-      id: firstNewId + index,
       text: toDisplayText(segment),
       receivedAt: index === 0 && openLine ? openLine.receivedAt : receivedAt,
     }));

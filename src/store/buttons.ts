@@ -13,8 +13,10 @@ const ENTRY_GUARD_MS = 300;
 export interface ButtonsState {
   areMovementButtonsEnabled: boolean;
   pressButton: (command: Command) => void;
-  /** Also for a cancelled touch, and for a held button that unmounts. */
+  /** Also for a cancelled touch, and for a button that unmounts. */
   releaseButton: (command: Command) => void;
+  /** A screen reader's activation, which has no release. */
+  activateButton: (command: Command) => void;
   pressHeaderStop: () => void;
 }
 
@@ -26,20 +28,31 @@ export function createButtonsStore(
   settings: SettingsStore,
 ): ButtonsStore {
   let entryGuardTimer: ReturnType<typeof setTimeout> | undefined;
+  /** The held button that sent the current movement. */
+  let heldCommand: Command | null = null;
 
-  const store = createStore<ButtonsState>((_set, get) => ({
+  function sendButtonCommand(command: Command): boolean {
+    if (isMovement(command) && !store.getState().areMovementButtonsEnabled) return false;
+    const isSent = drive.getState().sendCommand(command, 'remote');
+    if (isSent) haptics.playPulse();
+    return isSent;
+  }
+
+  const store = createStore<ButtonsState>(() => ({
     areMovementButtonsEnabled: false,
 
     pressButton(command) {
-      if (isMovement(command) && !get().areMovementButtonsEnabled) return;
-      if (drive.getState().sendCommand(command, 'remote')) haptics.playPulse();
+      if (sendButtonCommand(command) && isMovement(command)) heldCommand = command;
     },
 
     releaseButton(command) {
-      const { mode, currentCommand, sendCommand } = drive.getState();
-      const isCurrentMovement =
-        mode === 'remote' && isMovement(command) && command === currentCommand;
-      if (settings.getState().isHoldEnabled && isCurrentMovement) sendCommand('stop', 'remote');
+      if (command !== heldCommand) return;
+      heldCommand = null;
+      if (settings.getState().isHoldEnabled) drive.getState().sendCommand('stop', 'remote');
+    },
+
+    activateButton(command) {
+      if (sendButtonCommand(command)) heldCommand = null;
     },
 
     pressHeaderStop() {
@@ -48,7 +61,8 @@ export function createButtonsStore(
     },
   }));
 
-  drive.subscribe(({ mode }, previous) => {
+  drive.subscribe(({ mode, currentCommand }, previous) => {
+    if (currentCommand !== heldCommand) heldCommand = null;
     if (mode === previous.mode) return;
     clearTimeout(entryGuardTimer);
     store.setState({ areMovementButtonsEnabled: false });

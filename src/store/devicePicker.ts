@@ -5,7 +5,7 @@ import { sortDevices, type PairedDevice } from '@/lib/devices';
 import type { BluetoothStatus } from '@/services/Bluetooth';
 import type { Services } from '@/services/Services';
 
-import type { ConnectionStore } from './connection';
+import type { ConnectionStore, ConnectResult } from './connection';
 
 export type PickerStatus = BluetoothStatus | 'loading' | 'listFailed';
 
@@ -16,6 +16,9 @@ interface DeviceList {
 
 export interface DevicePickerState extends DeviceList {
   isBluetoothSupported: boolean;
+  /** The Low Energy device that was selected last, for which no attempt was made. */
+  lowEnergyDevice: PairedDevice | null;
+  selectDevice: (device: PairedDevice) => Promise<ConnectResult>;
   openPicker: () => void;
   /** Also cancels a connection attempt. */
   closePicker: () => void;
@@ -75,10 +78,19 @@ export function createDevicePickerStore(
       status: 'loading',
       devices: [],
       isBluetoothSupported: bluetooth.isSupported(),
+      lowEnergyDevice: null,
       refreshDevices,
       requestPermission,
 
+      async selectDevice(device) {
+        set({ lowEnergyDevice: device.isLowEnergyOnly ? device : null });
+        if (!device.isLowEnergyOnly) return connection.getState().connect(device);
+        connection.getState().cancelAttempt();
+        return 'cancelled';
+      },
+
       openPicker() {
+        set({ lowEnergyDevice: null });
         subscriptions = [
           bluetooth.onAdapterStateChange(refreshDevices),
           // A resume never prompts: the prompt itself causes a resume, which would loop.

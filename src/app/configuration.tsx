@@ -1,0 +1,1 @@
+export { ConfigurationScreen as default } from '@/components/configuration/ConfigurationScreen';

@@ -1,0 +1,1 @@
+export { DevicePickerScreen as default } from '@/components/devices/DevicePickerScreen';

@@ -1,0 +1,20 @@
+/** Metro resolves each of these imports to an asset identifier. */
+declare module '*.otf' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.ttf' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.webp' {
+  const assetId: number;
+  export default assetId;
+}

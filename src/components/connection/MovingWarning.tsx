@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+
+import { Text } from '../ui/Text';
+
+export function MovingWarning(): ReactNode {
+  return (
+    <Text variant="captionStrong" color="warningText">
+      Your rover may still be moving.
+    </Text>
+  );
+}

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import type { ColorName } from '@/theme/colors';
+import { SPACING } from '@/theme/metrics';
+import { getAccentStyle, getSurfaceStyle } from '@/theme/surfaces';
+import { createStylesHook } from '@/theme/useTheme';
+
+import { Icon, type IconName } from './Icon';
+import { Pressable } from './Pressable';
+import { Text } from './Text';
+
+type ButtonVariant = 'primary' | 'secondary' | 'neutral' | 'active';
+
+const CONTENT_COLORS: Record<ButtonVariant | 'disabled', ColorName> = {
+  primary: 'onFill',
+  secondary: 'accentText',
+  neutral: 'text',
+  active: 'accentText',
+  disabled: 'textDisabled',
+};
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+  variant?: ButtonVariant;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  icon,
+  variant = 'secondary',
+  isDisabled = false,
+  style,
+}: ButtonProps): ReactNode {
+  const styles = useStyles();
+  const appearance = isDisabled ? 'disabled' : variant;
+  const color = CONTENT_COLORS[appearance];
+
+  return (
+    <Pressable
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[styles.button, styles[appearance], style]}
+    >
+      {icon && <Icon name={icon} color={color} />}
+      <Text variant="label" color={color} style={styles.label}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  button: {
+    ...getSurfaceStyle(colors),
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+  },
+  primary: {
+    backgroundColor: colors.accentFill,
+    borderColor: colors.accentFill,
+    paddingHorizontal: SPACING.lg,
+  },
+  secondary: {},
+  neutral: {},
+  active: getAccentStyle(colors),
+  disabled: { backgroundColor: colors.surfaceRaised, paddingHorizontal: SPACING.lg },
+  label: { flexShrink: 1, textAlign: 'center' },
+}));
