@@ -6,6 +6,8 @@ const [, babelOptions] = preset.transform[SCRIPT_PATTERN];
 module.exports = {
   preset: 'jest-expo/android',
   testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
+  testPathIgnorePatterns: ['<rootDir>/test/release/'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   resolver: 'react-native-worklets/jest/resolver.js',
   transform: {
     [SCRIPT_PATTERN]: [

@@ -2,9 +2,11 @@ const SHARED_COLORS = {
   accentFill: '#155dfc',
   dangerFillTop: '#e7000b',
   dangerFillBottom: '#c10007',
-  /** Text and icons on an accent or danger fill. */
+  /** Text and icons on an accent fill, a danger fill or a toast. */
   onFill: '#ffffff',
   success: '#00c951',
+  toastSurface: '#2f2f35',
+  toastErrorIcon: '#ff6467',
   accentTintStrong: '#2b7fff66',
   gridMinor: '#2b7fff33',
   gridMajor: '#2b7fff73',
@@ -26,6 +28,7 @@ export const LIGHT_COLORS = {
   dangerText: '#c10007',
   dangerSurface: '#fdebec',
   warningText: '#b45309',
+  floorGlow: '#ffffff',
 };
 
 export type Colors = typeof LIGHT_COLORS;
@@ -47,4 +50,5 @@ export const DARK_COLORS: Colors = {
   dangerText: '#ff6467',
   dangerSurface: '#34181c',
   warningText: '#fbbf24',
+  floorGlow: '#12294f',
 };

@@ -44,6 +44,6 @@ export function CharactersCard({ onFieldFocus, style }: CharactersCardProps): Re
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: SPACING.sm, marginTop: SPACING.xs },
+  fields: { gap: SPACING.sm },
   columns: { flexDirection: 'row' },
 });

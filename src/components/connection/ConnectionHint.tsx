@@ -65,7 +65,13 @@ export function ConnectionHint(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', padding: SPACING.sm },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.sm,
+  },
   message: {
     flexGrow: 1,
     flexBasis: 180,

@@ -14,7 +14,7 @@ export function ConnectionStatus({ style }: { style: StyleProp<ViewStyle> }): Re
   return (
     <LiveRegion style={[styles.row, style]}>
       <StatusDot />
-      <Text variant="labelSmall" numberOfLines={2} style={styles.label}>
+      <Text variant="labelSmall" numberOfLines={1} style={styles.label}>
         {label}
       </Text>
     </LiveRegion>

@@ -1,6 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useDevicePicker, useStores } from '@/hooks/useStores';
 
@@ -8,6 +8,7 @@ import { PageHeader } from '../frame/PageHeader';
 import { Screen } from '../frame/Screen';
 import { ToastArea } from '../frame/ToastArea';
 import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
 import { LiveRegion } from '../ui/LiveRegion';
 import { DeviceList } from './DeviceList';
 import { PickerNotice } from './PickerNotice';
@@ -42,15 +43,15 @@ export function DevicePickerScreen(): ReactNode {
       {hasDevices ? (
         <DeviceList />
       ) : (
-        <View style={styles.fill}>
+        <Card style={styles.noticeCard}>
           <LiveRegion style={styles.fill}>
             <PickerNotice />
           </LiveRegion>
           <ToastArea edge="bottom" />
-        </View>
+        </Card>
       )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, noticeCard: { flex: 1, padding: 0 } });

@@ -21,9 +21,9 @@ export function CommandChip({ command }: { command: Command }): ReactNode {
         aria-label={`Current command: ${COMMAND_LABELS[command]}`}
         style={[styles.chip, isMovement(command) && styles.movingChip]}
       >
-        <Icon name={command} size={14} color={color} />
+        {isMovement(command) && <Icon name={command} size={14} color={color} />}
         <Text variant="mono" color={color} style={styles.label}>
-          {command}
+          {isMovement(command) ? command : 'stopped'}
         </Text>
       </View>
     </FontScaleLimit>

@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
   body: { flex: 1, gap: SPACING.md },
   landscapeBody: { flexDirection: 'row', alignItems: 'stretch' },
   feedback: { flex: 1 },
-  portraitControls: { height: '53%', maxHeight: 520 },
+  portraitControls: { height: '53%', minHeight: 256, maxHeight: 520 },
   landscapeControls: {
     alignSelf: 'flex-end',
     width: '42%',

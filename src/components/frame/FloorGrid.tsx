@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   cancelAnimation,
@@ -9,7 +9,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Defs, Ellipse, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import { useLayout } from '@/hooks/useLayout';
 import { useColors } from '@/theme/useTheme';
@@ -18,15 +18,15 @@ import { useColors } from '@/theme/useTheme';
 const DRAWING_HEIGHT = 300;
 /** Distance between converging lines at the bottom edge. */
 const COLUMN_WIDTH = 96;
-const COLUMNS_PER_SIDE = 20;
+const COLUMNS_PER_SIDE = 32;
 const MAJOR_COLUMN_INTERVAL = 4;
 /**
  * Each row is this much further from the horizon than the previous one, so scaling the rows by
  * this ratio moves each onto the next. One looping transform then scrolls the floor.
  */
-const ROW_RATIO = 1.3;
-const ROW_COUNT = 10;
-const ROW_DURATION_MS = 260;
+const ROW_RATIO = 1.22;
+const ROW_COUNT = 12;
+const ROW_DURATION_MS = 220;
 
 const COLUMN_INDICES = Array.from(
   { length: 2 * COLUMNS_PER_SIDE + 1 },
@@ -53,7 +53,8 @@ export type ScrollDirection = -1 | 0 | 1;
 
 /** The perspective grid under the rover. It is centred on its parent and overflows it. */
 export function FloorGrid({ scrollDirection }: { scrollDirection: ScrollDirection }): ReactNode {
-  const { background, gridMajor, gridMinor } = useColors();
+  const { background, floorGlow, gridMajor, gridMinor } = useColors();
+  const glowId = useId();
   const { isLandscape, width: windowWidth } = useLayout();
   // In landscape the parent is on the left, and the grid reaches the window's right edge.
   const width = isLandscape ? 1.5 * windowWidth : windowWidth;
@@ -83,6 +84,18 @@ export function FloorGrid({ scrollDirection }: { scrollDirection: ScrollDirectio
   return (
     <View style={[styles.grid, { width, marginLeft: -width / 2 }]}>
       <Svg {...svgProps}>
+        <Defs>
+          <RadialGradient id={glowId}>
+            <Stop offset={0} stopColor={floorGlow} />
+            <Stop offset={1} stopColor={floorGlow} stopOpacity={0} />
+          </RadialGradient>
+        </Defs>
+        <Ellipse
+          cy={DRAWING_HEIGHT / 2}
+          rx={DRAWING_HEIGHT}
+          ry={DRAWING_HEIGHT / 2}
+          fill={`url(#${glowId})`}
+        />
         <Path d={MINOR_COLUMNS_PATH} stroke={gridMinor} />
         <Path d={MAJOR_COLUMNS_PATH} stroke={gridMajor} strokeOpacity={0.6} />
       </Svg>

@@ -44,7 +44,7 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     gap: SPACING.sm,
     height: MIN_TARGET_SIZE,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.md,
   },
   disabled: { opacity: DISABLED_OPACITY },
 }));

@@ -23,13 +23,9 @@ export function ToastArea({ edge }: { edge: 'top' | 'bottom' }): ReactNode {
     <LiveRegion style={[styles.area, styles[edge]]}>
       {toast && isFocused && (
         <FontScaleLimit>
-          <View role="alert" style={[styles.toast, styles[toast.tone]]}>
-            <Icon name={toast.tone} color={toast.tone === 'error' ? 'onFill' : 'success'} />
-            <Text
-              variant="labelSmall"
-              color={toast.tone === 'error' ? 'onFill' : 'background'}
-              style={styles.message}
-            >
+          <View role="alert" style={styles.toast}>
+            <Icon name={toast.tone} color={toast.tone === 'error' ? 'toastErrorIcon' : 'success'} />
+            <Text variant="labelSmall" color="onFill" style={styles.message}>
               {toast.message}
             </Text>
           </View>
@@ -48,13 +44,12 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     gap: SPACING.sm,
     minHeight: 40,
-    minWidth: 136,
+    minWidth: 148,
     justifyContent: 'center',
     paddingHorizontal: SPACING.lg,
-    borderRadius: RADIUS.md,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.toastSurface,
     boxShadow: '0 4px 16px #00000033',
   },
-  success: { backgroundColor: colors.text },
-  error: { backgroundColor: colors.dangerFillBottom },
   message: { flexShrink: 1 },
 }));

@@ -31,49 +31,44 @@ const NOT_MOVING_CHECKS = [
 export function HelpScreen(): ReactNode {
   const { isLandscape, isLargeText } = useLayout();
   const { openScreen } = useNavigate();
-  const hasColumns = isLandscape && !isLargeText;
-  const columnStyle = [styles.stack, hasColumns && styles.fill];
+  const cardStyle = isLandscape && !isLargeText ? styles.halfCard : styles.fullCard;
 
   return (
     <Screen>
       <PageHeader title="Help" />
       <View style={styles.fill}>
-        <ScrollView contentContainerStyle={[styles.stack, hasColumns && styles.columns]}>
-          <View style={columnStyle}>
-            <Card title="Pairing" icon="bluetooth">
-              <NumberedList items={PAIRING_STEPS} />
-              <BluetoothSettingsButton />
-            </Card>
-            <Card title="Current characters" icon="keyboard">
-              <CurrentChars />
-              <Text color="textMuted">Each command sends one character, with no line ending.</Text>
-              <Button label="Change characters" onPress={() => openScreen('/configuration')} />
-            </Card>
-          </View>
-          <View style={columnStyle}>
-            <Card title="Connected but not moving" icon="wrench">
-              <NumberedList items={NOT_MOVING_CHECKS} />
-            </Card>
-            <Card title="Disconnects when the motors start" icon="battery">
-              <Text color="textMuted">
-                The motors take so much power that the module restarts. Use fresh batteries, or give
-                the motors their own supply and join the grounds.
-              </Text>
-            </Card>
-            <Card title="Out of range" icon="range">
-              <Text color="textMuted">
-                Stop can’t reach a rover that is out of range, and your phone can take 20 seconds to
-                notice. Only the rover’s sketch can stop it then. When you reconnect, Trundle sends
-                Stop first.
-              </Text>
-            </Card>
-            <Card title="Privacy" icon="shield">
-              <Text color="textMuted">
-                Trundle collects nothing, stores nothing and has no internet access. In Voice, your
-                phone’s speech service may use the network to recognise what you say.
-              </Text>
-            </Card>
-          </View>
+        <ScrollView contentContainerStyle={styles.cards}>
+          <Card title="Pairing" icon="bluetooth" style={cardStyle}>
+            <NumberedList items={PAIRING_STEPS} />
+            <BluetoothSettingsButton />
+          </Card>
+          <Card title="Connected but not moving" icon="wrench" style={cardStyle}>
+            <NumberedList items={NOT_MOVING_CHECKS} />
+          </Card>
+          <Card title="Current characters" icon="keyboard" style={cardStyle}>
+            <CurrentChars />
+            <Text color="textMuted">Each command sends one character, with no line ending.</Text>
+            <Button label="Change characters" onPress={() => openScreen('/configuration')} />
+          </Card>
+          <Card title="Disconnects when the motors start" icon="battery" style={cardStyle}>
+            <Text color="textMuted">
+              The motors take so much power that the module restarts. Use fresh batteries, or give
+              the motors their own supply and join the grounds.
+            </Text>
+          </Card>
+          <Card title="Out of range" icon="range" style={cardStyle}>
+            <Text color="textMuted">
+              Stop can’t reach a rover that is out of range, and your phone can take 20 seconds to
+              notice. Only the rover’s sketch can stop it then. When you reconnect, Trundle sends
+              Stop first.
+            </Text>
+          </Card>
+          <Card title="Privacy" icon="shield" style={cardStyle}>
+            <Text color="textMuted">
+              Trundle collects nothing, stores nothing and has no internet access. In Voice, your
+              phone’s speech service may use the network to recognise what you say.
+            </Text>
+          </Card>
         </ScrollView>
         <ToastArea edge="bottom" />
       </View>
@@ -83,6 +78,7 @@ export function HelpScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  stack: { gap: SPACING.sm },
-  columns: { flexDirection: 'row' },
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  halfCard: { flexGrow: 1, flexBasis: '40%' },
+  fullCard: { width: '100%' },
 });

@@ -97,6 +97,7 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: SPACING.sm,
     paddingVertical: SPACING.md,
     paddingRight: SPACING.md,
   },

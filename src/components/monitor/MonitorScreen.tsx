@@ -83,7 +83,7 @@ const useStyles = createStylesHook((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    padding: SPACING.xs,
+    padding: SPACING.sm,
     paddingLeft: SPACING.lg,
     borderBottomWidth: 1,
     borderColor: colors.border,

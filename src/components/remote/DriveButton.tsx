@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useIsConnected } from '@/hooks/useConnectionStatus';
+import { useLayout } from '@/hooks/useLayout';
 import { useButtons, useDrive, useSettings, useStores } from '@/hooks/useStores';
 import { COMMAND_LABELS, isMovement, type Command } from '@/lib/commands';
 import { DISABLED_OPACITY, RADIUS } from '@/theme/metrics';
@@ -16,6 +17,7 @@ import { TouchButton } from '../ui/TouchButton';
 export function DriveButton({ command }: { command: Command }): ReactNode {
   const styles = useStyles();
   const { pressButton, releaseButton, activateButton } = useStores().buttons.getState();
+  const { isCompact } = useLayout();
   const isStop = !isMovement(command);
   const isConnected = useIsConnected();
   const isEnabled = useButtons((buttons) => isStop || buttons.areMovementButtonsEnabled);
@@ -38,7 +40,7 @@ export function DriveButton({ command }: { command: Command }): ReactNode {
       style={[styles.button, isActive && styles.active, isStop && isConnected && styles.stop]}
     >
       <View style={[styles.content, !isConnected && styles.disabled]}>
-        <Icon name={command} size={26} color={color} />
+        <Icon name={command} size={isCompact ? 20 : 28} color={color} />
         <Text variant="labelSmall" color={color}>
           {COMMAND_LABELS[command]}
         </Text>
@@ -52,6 +54,6 @@ const useStyles = createStylesHook((colors) => ({
   button: { ...getSurfaceStyle(colors, RADIUS.driveButton), flex: 1, justifyContent: 'center' },
   active: getAccentStyle(colors),
   stop: { backgroundColor: colors.dangerSurface, borderColor: colors.dangerText },
-  content: { alignItems: 'center', gap: 3 },
+  content: { alignItems: 'center', gap: 2 },
   disabled: { opacity: DISABLED_OPACITY },
 }));

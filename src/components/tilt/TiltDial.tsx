@@ -14,7 +14,6 @@ const VIEW_BOX = [-DIAL_RADIUS, -DIAL_RADIUS, 2 * DIAL_RADIUS, 2 * DIAL_RADIUS].
 
 export function TiltDial(): ReactNode {
   const colors = useColors();
-  const isEnabled = useTilt((tilt) => tilt.enabled);
   const activeCommand = useTilt((tilt) => (tilt.status === 'active' ? tilt.current : null));
   const [diameter, setDiameter] = useState(0);
   const dpPerUnit = diameter / (2 * DIAL_RADIUS);
@@ -64,7 +63,7 @@ export function TiltDial(): ReactNode {
           </Text>
         );
       })}
-      {isEnabled && <TiltDot dpPerUnit={dpPerUnit} />}
+      <TiltDot dpPerUnit={dpPerUnit} />
     </View>
   );
 }

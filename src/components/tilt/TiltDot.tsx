@@ -7,7 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { useStores } from '@/hooks/useStores';
+import { useStores, useTilt } from '@/hooks/useStores';
 import { READING_INTERVAL_MS } from '@/services/Accelerometer';
 import { RADIUS } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
@@ -18,6 +18,7 @@ import { DOT_RADIUS, getDotCenter } from './dialGeometry';
 export function TiltDot({ dpPerUnit }: { dpPerUnit: number }): ReactNode {
   const styles = useStyles();
   const { tilt } = useStores();
+  const isEnabled = useTilt((state) => state.enabled);
   const x = useSharedValue(0);
   const y = useSharedValue(0);
 
@@ -38,26 +39,34 @@ export function TiltDot({ dpPerUnit }: { dpPerUnit: number }): ReactNode {
   const diameter = 2 * DOT_RADIUS * dpPerUnit;
 
   return (
-    <Animated.View style={[styles.halo, { width: diameter, height: diameter }, positionStyle]}>
-      <View style={styles.dot} />
+    <Animated.View
+      style={[
+        styles.frame,
+        isEnabled && styles.halo,
+        { width: diameter, height: diameter },
+        positionStyle,
+      ]}
+    >
+      <View style={[styles.dot, isEnabled && styles.activeDot]} />
     </Animated.View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  halo: {
+  frame: {
     position: 'absolute',
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.full,
-    backgroundColor: colors.accentTint,
   },
+  halo: { backgroundColor: colors.accentTint },
   dot: {
     width: '72%',
     height: '72%',
     borderRadius: RADIUS.full,
     borderWidth: 2,
-    borderColor: colors.onFill,
-    backgroundColor: colors.accentFill,
+    borderColor: colors.surface,
+    backgroundColor: colors.textDisabled,
   },
+  activeDot: { borderColor: colors.onFill, backgroundColor: colors.accentFill },
 }));

@@ -36,10 +36,10 @@ export const ZONE_PATHS: Record<Command, string> = {
 
 /** Off the positions where the dot usually rests: the centre, and about 25° along each axis. */
 export const LABEL_CENTERS: Record<Command, Point> = {
-  forward: { x: 0, y: -78 },
-  right: { x: 78, y: 0 },
-  backward: { x: 0, y: 78 },
-  left: { x: -78, y: 0 },
+  forward: { x: 0, y: -76 },
+  right: { x: 76, y: 0 },
+  backward: { x: 0, y: 76 },
+  left: { x: -76, y: 0 },
   stop: { x: 0, y: 20 },
 };
 

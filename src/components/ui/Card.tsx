@@ -31,7 +31,7 @@ export function Card({ title, icon, style, children, ...props }: CardProps): Rea
 }
 
 const useStyles = createStylesHook((colors) => ({
-  card: { ...getSurfaceStyle(colors, RADIUS.lg), padding: SPACING.lg, gap: SPACING.sm },
+  card: { ...getSurfaceStyle(colors, RADIUS.lg), padding: SPACING.lg, gap: SPACING.md },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { flex: 1 },
 }));

@@ -25,7 +25,7 @@ export function CommandWords(): ReactNode {
 const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.xs },
   chip: {
-    paddingHorizontal: 6,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.sm,
     backgroundColor: colors.surfaceRaised,
