@@ -25,7 +25,8 @@ module.exports = {
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
-  fakeTimers: { enableGlobally: true },
+  // Gesture Handler binds setImmediate on import, so a fake one would belong to an earlier clock.
+  fakeTimers: { enableGlobally: true, doNotFake: ['setImmediate'] },
   // The first render of a route transforms the whole app when the Jest cache is empty.
   testTimeout: 120_000,
 };

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 
 import { RAW_READINGS } from '@dev/FakeAccelerometer';
 import { CHAR_MAP_PRESETS, DEFAULT_CHAR_MAP } from '@/lib/charMap';
-import { COMMANDS, MODES } from '@/lib/commands';
+import { COMMANDS, MODES, type Mode } from '@/lib/commands';
 import { advanceTime, ROVER_A, ROVER_B, type Harness } from '@test/support/storeHarness';
 
 export interface Step {
@@ -28,43 +28,47 @@ function leaveMode(app: Harness) {
 
 export const STOP_STEP = createStep('STOP', (app) => app.buttons.getState().pressHeaderStop());
 
-const modeSteps = MODES.map((mode) =>
-  createStep(`enter ${mode}`, (app) => app.drive.getState().enterMode(mode)),
+const dropStep = createStep('drop', (app) => app.services.roverLink.dropConnection());
+
+const remoteSteps = COMMANDS.flatMap((command) => [
+  createStep(`press ${command}`, (app) => app.press(command), true),
+  createStep(`release ${command}`, (app) => app.release(command)),
+]);
+
+const voiceSteps = TRANSCRIPTS.map((transcript) =>
+  createStep(
+    `say "${transcript}"`,
+    (app) => {
+      app.services.speech.queueSteps([{ interim: [transcript] }, { final: [transcript] }]);
+      app.voice.getState().toggleListening();
+    },
+    true,
+  ),
 );
 
-const inputSteps = [
-  ...COMMANDS.flatMap((command) => [
-    createStep(`press ${command}`, (app) => app.press(command), true),
-    createStep(`release ${command}`, (app) => app.release(command)),
-  ]),
-  ...TRANSCRIPTS.map((transcript) =>
-    createStep(
-      `say "${transcript}"`,
-      (app) => {
-        app.services.speech.queueSteps([{ interim: [transcript] }, { final: [transcript] }]);
-        app.voice.getState().toggleListening();
-      },
-      true,
-    ),
-  ),
-  ...Object.entries(READINGS).map(([name, reading]) =>
-    createStep(`reading ${name}`, (app) => app.emitReadings(reading)),
-  ),
-];
-
+const tiltSteps = Object.entries(READINGS).map(([name, reading]) =>
+  createStep(`reading ${name}`, (app) => app.emitReadings(reading)),
+);
 const toggleTiltStep = createStep('toggle tilt', (app) => app.startTilt(), true);
+
+const INPUTS_BY_MODE = {
+  remote: fc.constantFrom(...remoteSteps),
+  voice: fc.constantFrom(...voiceSteps),
+  tilt: fc.oneof(
+    { weight: 3, arbitrary: fc.constantFrom(...tiltSteps) },
+    { weight: 1, arbitrary: fc.constant(toggleTiltStep) },
+  ),
+};
 
 const timeSteps = [50, 300, 1000].map((durationMs) =>
   createStep(`wait ${durationMs} ms`, () => advanceTime(durationMs)),
 );
 
 const interruptSteps = [
-  STOP_STEP,
   createStep('leave', leaveMode),
   createStep('back', (app) => app.services.appLifecycle.emitBackPress()),
   createStep('background', (app) => app.services.appLifecycle.setForeground(false)),
   createStep('rotate', (app) => app.services.display.setRotation(90)),
-  createStep('drop', (app) => app.services.roverLink.dropConnection()),
   createStep('write error', (app) => app.services.roverLink.setWriteBehavior('fail')),
   createStep('write stall', (app) => app.services.roverLink.setWriteBehavior('stall')),
   createStep('connect timeout', (app) => {
@@ -109,24 +113,22 @@ const saveStep = fc
     }),
   );
 
-const anyStep = fc.oneof(
-  { weight: 8, arbitrary: fc.constantFrom(...inputSteps) },
-  { weight: 2, arbitrary: fc.constant(toggleTiltStep) },
-  { weight: 4, arbitrary: fc.constantFrom(...timeSteps) },
-  { weight: 3, arbitrary: fc.constantFrom(...interruptSteps) },
-  { weight: 3, arbitrary: fc.constantFrom(...recoverySteps) },
-  { weight: 1, arbitrary: fc.constant(STOP_STEP) },
-);
-
-/** One visit to a mode screen, sometimes after a Save. */
-const visit = fc
-  .tuple(
-    fc.array(saveStep, { maxLength: 1 }),
-    fc.constantFrom(...modeSteps),
-    fc.array(anyStep, { maxLength: 20, size: 'max' }),
-  )
-  .map(([saveSteps, modeStep, steps]) => [...saveSteps, modeStep, ...steps]);
+/** One visit to the screen of `mode`, often after a Save. Some input comes from other modes. */
+function createVisit(mode: Mode) {
+  const enterStep = createStep(`enter ${mode}`, (app) => app.drive.getState().enterMode(mode));
+  const step = fc.oneof(
+    { weight: 7, arbitrary: INPUTS_BY_MODE[mode] },
+    { weight: 1, arbitrary: fc.oneof(...Object.values(INPUTS_BY_MODE)) },
+    { weight: 5, arbitrary: fc.constantFrom(...timeSteps) },
+    { weight: 2, arbitrary: fc.constantFrom(...interruptSteps) },
+    { weight: 3, arbitrary: fc.constantFrom(...recoverySteps) },
+    { weight: 1, arbitrary: fc.constantFrom(STOP_STEP, dropStep) },
+  );
+  return fc
+    .tuple(fc.option(saveStep), fc.array(step, { maxLength: 30, size: 'max' }))
+    .map(([save, steps]) => [...(save ? [save] : []), enterStep, ...steps]);
+}
 
 export const scenario = fc
-  .array(visit, { minLength: 1, maxLength: 4, size: 'max' })
+  .array(fc.oneof(...MODES.map(createVisit)), { minLength: 1, maxLength: 4, size: 'max' })
   .map((visits) => visits.flat());

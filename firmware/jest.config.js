@@ -1,0 +1,3 @@
+const appConfig = require('../jest.config');
+
+module.exports = { ...appConfig, rootDir: '..', testMatch: ['<rootDir>/firmware/*.test.ts'] };
