@@ -1,5 +1,5 @@
 /** Generates interleavings of user input, rover faults and time, and runs them on the real stores. */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { RAW_READINGS } from '@dev/FakeAccelerometer';
 import { CHAR_MAP_PRESETS, DEFAULT_CHAR_MAP } from '@/lib/charMap';
