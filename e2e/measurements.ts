@@ -1,9 +1,12 @@
 /** The benchmark's instruments. Each returns durations in milliseconds. */
 import type { Browser, Locator, Page } from '@playwright/test';
 
-import { getCenter } from './preview';
+import { getCenter, type Point } from './preview';
 
 const CPU_THROTTLING_RATE = 4;
+const PRESS_DURATION_MS = 100;
+/** Trace events of Chromium's own rendering, which a phone does not run on the JavaScript thread. */
+const RENDERING_EVENTS = ['UpdateLayoutTree', 'Layout', 'PrePaint', 'Paint', 'Layerize', 'Commit'];
 
 declare global {
   var pendingDuration: Promise<number>;
@@ -14,16 +17,18 @@ export async function throttleCpu(page: Page): Promise<void> {
   await session.send('Emulation.setCPUThrottlingRate', { rate: CPU_THROTTLING_RATE });
 }
 
+/** Holds the press, so that its start and its end are separate tasks, as they are for a finger. */
+export async function tapPoint(page: Page, { x, y }: Point): Promise<void> {
+  await page.mouse.click(x, y, { delay: PRESS_DURATION_MS });
+}
+
 export function getPercentile(durations: number[], percentile: number): number {
   const sortedDurations = durations.toSorted((first, second) => first - second);
   return sortedDurations[Math.ceil((percentile / 100) * durations.length) - 1];
 }
 
 /** From a capture-phase `pointerdown` listener to the call of RoverLink.write. */
-export async function measureTouchToWrite(
-  page: Page,
-  point: { x: number; y: number },
-): Promise<number> {
+export async function measureTouchToWrite(page: Page, point: Point): Promise<number> {
   await page.evaluate(() => {
     globalThis.pendingDuration = new Promise((resolve) => {
       const { roverLink } = devServices;
@@ -40,7 +45,7 @@ export async function measureTouchToWrite(
       };
     });
   });
-  await page.touchscreen.tap(point.x, point.y);
+  await tapPoint(page, point);
   return page.evaluate(() => pendingDuration);
 }
 
@@ -50,7 +55,7 @@ export async function measureTapToPaint(
   target: Locator,
   selector: string,
 ): Promise<number> {
-  const { x, y } = await getCenter(target);
+  const point = await getCenter(target);
   await page.evaluate((expectedSelector) => {
     globalThis.pendingDuration = new Promise((resolve) => {
       function waitForPaint(startTime: number): void {
@@ -70,29 +75,52 @@ export async function measureTapToPaint(
       });
     });
   }, selector);
-  await page.touchscreen.tap(x, y);
+  await tapPoint(page, point);
   return page.evaluate(() => pendingDuration);
 }
 
-/** The duration of each main-thread task that runs JavaScript while `action` is pending. */
+interface TraceEvent {
+  name: string;
+  tid: number;
+  /** Start and duration in microseconds. */
+  ts: number;
+  dur: number;
+}
+
+/** The time that `events` cover, counting nested and overlapping ones once. */
+function getCoveredDuration(events: TraceEvent[]): number {
+  let coveredUntil = 0;
+  let duration = 0;
+  for (const { ts, dur } of events.toSorted((first, second) => first.ts - second.ts)) {
+    duration += Math.max(0, ts + dur - Math.max(ts, coveredUntil));
+    coveredUntil = Math.max(coveredUntil, ts + dur);
+  }
+  return duration;
+}
+
+/** Each main-thread task that runs JavaScript while `action` is pending. */
 export async function measureTasks(
   browser: Browser,
   page: Page,
   action: () => Promise<void>,
-): Promise<number[]> {
-  await browser.startTracing(page, {
-    categories: ['devtools.timeline', 'disabled-by-default-devtools.timeline'],
-  });
+): Promise<{ whole: number; withoutRendering: number }[]> {
+  const categories = ['devtools.timeline', 'disabled-by-default-devtools.timeline'];
+  await browser.startTracing(page, { categories });
   await action();
-  const { traceEvents } = JSON.parse((await browser.stopTracing()).toString());
+  const trace: { traceEvents: TraceEvent[] } = JSON.parse((await browser.stopTracing()).toString());
 
-  const calls = traceEvents.filter((event) => event.name === 'FunctionCall');
-  return traceEvents
+  const mainThreadId = trace.traceEvents.find((event) => event.name === 'FunctionCall').tid;
+  const events = trace.traceEvents.filter((event) => event.tid === mainThreadId && event.dur > 0);
+
+  return events
     .filter((task) => task.name === 'RunTask')
-    .filter((task) =>
-      calls.some(
-        (call) => call.tid === task.tid && call.ts >= task.ts && call.ts < task.ts + task.dur,
-      ),
-    )
-    .map((task) => task.dur / 1000);
+    .flatMap((task) => {
+      const children = events.filter(({ ts }) => ts >= task.ts && ts < task.ts + task.dur);
+      if (!children.some(({ name }) => name === 'FunctionCall')) return [];
+      const rendering = children.filter(({ name }) => RENDERING_EVENTS.includes(name));
+      return {
+        whole: task.dur / 1000,
+        withoutRendering: (task.dur - getCoveredDuration(rendering)) / 1000,
+      };
+    });
 }

@@ -5,6 +5,11 @@ import { PAIRED_ROVERS } from '@dev/FakeRoverLink';
 import type { PairedDevice } from '@/lib/devices';
 import type { Reading } from '@/lib/tilt';
 
+export interface Point {
+  x: number;
+  y: number;
+}
+
 export const VIEWPORTS = [
   { width: 844, height: 390 },
   { width: 390, height: 844 },
@@ -69,7 +74,7 @@ export function getWrittenChars(page: Page): Promise<string> {
   return page.evaluate((address) => devServices.roverLink.getWrittenChars(address), ROVER.address);
 }
 
-export async function getCenter(target: Locator): Promise<{ x: number; y: number }> {
+export async function getCenter(target: Locator): Promise<Point> {
   const { x, y, width, height } = await target.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
 }

@@ -1,4 +1,4 @@
-import { createContext, use } from 'react';
+import { createContext, use, useDeferredValue } from 'react';
 import { useStore, type StoreApi } from 'zustand';
 
 import type { Stores } from '@/store/createStores';
@@ -19,14 +19,26 @@ function createStoreHook<State>(getStore: (stores: Stores) => StoreApi<State>): 
   };
 }
 
+/** Its renders are interruptible, so a touch on STOP does not wait for one to finish. */
+function createDeferredStoreHook<State>(
+  getStore: (stores: Stores) => StoreApi<State>,
+): StoreHook<State> {
+  const useStoreSlice = createStoreHook(getStore);
+  return function useDeferredStoreSlice(selector) {
+    return useDeferredValue(useStoreSlice(selector));
+  };
+}
+
 export const useButtons = createStoreHook((stores) => stores.buttons);
 export const useConnection = createStoreHook((stores) => stores.connection);
 export const useDevicePicker = createStoreHook((stores) => stores.devicePicker);
-export const useDrive = createStoreHook((stores) => stores.drive);
-export const useMonitor = createStoreHook((stores) => stores.monitor);
 export const usePendingStops = createStoreHook((stores) => stores.pendingStops);
 export const useSettings = createStoreHook((stores) => stores.settings);
 export const useSettingsForm = createStoreHook((stores) => stores.settingsForm);
-export const useTilt = createStoreHook((stores) => stores.tilt);
 export const useToast = createStoreHook((stores) => stores.toast);
-export const useVoice = createStoreHook((stores) => stores.voice);
+
+// These stores change while the rover is moving.
+export const useDrive = createDeferredStoreHook((stores) => stores.drive);
+export const useMonitor = createDeferredStoreHook((stores) => stores.monitor);
+export const useTilt = createDeferredStoreHook((stores) => stores.tilt);
+export const useVoice = createDeferredStoreHook((stores) => stores.voice);

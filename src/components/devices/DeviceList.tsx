@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useIsFirstRender } from '@/hooks/useIsFirstRender';
 import { useLayout } from '@/hooks/useLayout';
 import { useDevicePicker } from '@/hooks/useStores';
 import { SPACING } from '@/theme/metrics';
@@ -13,17 +14,19 @@ import { PickerAdvice } from './PickerAdvice';
 export function DeviceList(): ReactNode {
   const { height, isLandscape } = useLayout();
   const devices = useDevicePicker((picker) => picker.devices);
+  const isFirstRender = useIsFirstRender();
+
+  const visibleRowCount = Math.floor(height / (DEVICE_ROW_MIN_HEIGHT + SPACING.sm));
+  const renderedDevices = isFirstRender ? devices.slice(0, visibleRowCount) : devices;
 
   return (
     <View style={[styles.body, isLandscape && styles.landscapeBody]}>
       <View style={styles.list}>
-        <FlatList
-          data={devices}
-          keyExtractor={(device) => device.address}
-          renderItem={({ item }) => <DeviceRow device={item} />}
-          initialNumToRender={Math.floor(height / (DEVICE_ROW_MIN_HEIGHT + SPACING.sm))}
-          contentContainerStyle={styles.listContent}
-        />
+        <ScrollView contentContainerStyle={styles.listContent}>
+          {renderedDevices.map((device) => (
+            <DeviceRow key={device.address} device={device} />
+          ))}
+        </ScrollView>
         <ToastArea edge="bottom" />
       </View>
       <ScrollView style={isLandscape ? styles.landscapeAdvice : styles.portraitAdvice}>

@@ -6,6 +6,7 @@ import leftImage from '@assets/images/rover-left.webp';
 import rightImage from '@assets/images/rover-right.webp';
 import straightImage from '@assets/images/rover-straight.webp';
 import { useIsConnected } from '@/hooks/useConnectionStatus';
+import { useIsFirstRender } from '@/hooks/useIsFirstRender';
 import { useDrive } from '@/hooks/useStores';
 import type { Command } from '@/lib/commands';
 import { TRANSITION_DURATION_MS } from '@/theme/metrics';
@@ -36,13 +37,12 @@ function RoverImage({ source, isVisible }: { source: number; isVisible: boolean 
   );
 }
 
-/** Shows the last command that was sent, not measured motion. */
-export function RoverScene(): ReactNode {
+function RoverOnGrid(): ReactNode {
   const command = useDrive((drive) => drive.currentCommand);
   const isConnected = useIsConnected();
 
   return (
-    <View style={styles.scene}>
+    <>
       <FloorGrid scrollDirection={SCROLL_DIRECTIONS[command]} />
       <View style={styles.chipRow}>{isConnected && <CommandChip command={command} />}</View>
       <View style={styles.rover}>
@@ -50,6 +50,16 @@ export function RoverScene(): ReactNode {
         <RoverImage source={leftImage} isVisible={command === 'left'} />
         <RoverImage source={rightImage} isVisible={command === 'right'} />
       </View>
+    </>
+  );
+}
+
+/** Shows the last command that was sent, not measured motion. */
+export function RoverScene(): ReactNode {
+  const isFirstRender = useIsFirstRender();
+  return (
+    <View style={styles.scene}>
+      {!isFirstRender && <RoverOnGrid />}
       <ToastArea edge="top" />
     </View>
   );

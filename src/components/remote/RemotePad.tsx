@@ -44,6 +44,5 @@ const styles = StyleSheet.create({
   landscapePad: { paddingRight: SPACING.sm },
   portraitPad: { alignSelf: 'center', width: '100%', maxWidth: 540, paddingHorizontal: SPACING.md },
   column: { flex: 1, gap: SPACING.sm },
-  // The padding equals a button's border width, so that the three rows have equal heights.
-  spacer: { flex: 1, paddingVertical: 1 },
+  spacer: { flex: 1 },
 });
