@@ -1,10 +1,10 @@
 /** The benchmark's instruments. Each returns durations in milliseconds. */
-import type { Browser, Locator, Page } from '@playwright/test';
+import type { Browser, Page } from '@playwright/test';
 
-import { getCenter, type Point } from './preview';
+import type { Point } from './preview';
 
 const CPU_THROTTLING_RATE = 4;
-const PRESS_DURATION_MS = 100;
+const PRESS_DURATION_MS = 60;
 /** Trace events of Chromium's own rendering, which a phone does not run on the JavaScript thread. */
 const RENDERING_EVENTS = ['UpdateLayoutTree', 'Layout', 'PrePaint', 'Paint', 'Layerize', 'Commit'];
 
@@ -49,13 +49,12 @@ export async function measureTouchToWrite(page: Page, point: Point): Promise<num
   return page.evaluate(() => pendingDuration);
 }
 
-/** From the `pointerup` of a tap on `target` to the paint of the first frame that shows `selector`. */
+/** From the `pointerup` of a tap on `point` to the paint of the first frame that shows `selector`. */
 export async function measureTapToPaint(
   page: Page,
-  target: Locator,
+  point: Point,
   selector: string,
 ): Promise<number> {
-  const point = await getCenter(target);
   await page.evaluate((expectedSelector) => {
     globalThis.pendingDuration = new Promise((resolve) => {
       function waitForPaint(startTime: number): void {

@@ -6,7 +6,8 @@ import {
   type AnimatedStyle,
 } from 'react-native-reanimated';
 
-const PRESSED_SCALE = 0.97;
+import { PRESSED_SCALE } from '@/theme/metrics';
+
 const PRESS_DURATION_MS = 80;
 
 export interface PressScale {

@@ -7,4 +7,6 @@ export const MIN_TARGET_SIZE = 48;
 /** Opacity of a disabled control's content. Its surface stays opaque. */
 export const DISABLED_OPACITY = 0.4;
 
+export const PRESSED_SCALE = 0.97;
+
 export const TRANSITION_DURATION_MS = 150;

@@ -30,9 +30,7 @@ export function DeviceList(): ReactNode {
         <ToastArea edge="bottom" />
       </View>
       <ScrollView style={isLandscape ? styles.landscapeAdvice : styles.portraitAdvice}>
-        <LiveRegion>
-          <PickerAdvice />
-        </LiveRegion>
+        <LiveRegion>{!isFirstRender && <PickerAdvice />}</LiveRegion>
       </ScrollView>
     </View>
   );

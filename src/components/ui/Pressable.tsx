@@ -1,33 +1,33 @@
 import type { ReactNode } from 'react';
 import {
   Pressable as NativePressable,
+  StyleSheet,
   type PressableProps as NativePressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import Animated from 'react-native-reanimated';
 
-import { usePressScale } from '@/hooks/usePressScale';
-import { MIN_TARGET_SIZE } from '@/theme/metrics';
+import { MIN_TARGET_SIZE, PRESSED_SCALE } from '@/theme/metrics';
 
-const AnimatedPressable = Animated.createAnimatedComponent(NativePressable);
-
-const MIN_TARGET_STYLE = { minWidth: MIN_TARGET_SIZE, minHeight: MIN_TARGET_SIZE };
-
-interface PressableProps extends Omit<NativePressableProps, 'style' | 'onPressIn' | 'onPressOut'> {
+interface PressableProps extends Omit<NativePressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control that acts when the finger lifts. See TouchButton for the others. */
+/**
+ * The base of every control that acts when the finger lifts; see TouchButton for the others. Its
+ * scale is not animated, because an animated view per control slows the mount of each screen.
+ */
 export function Pressable({ role = 'button', style, ...props }: PressableProps): ReactNode {
-  const { pressStyle, setPressed } = usePressScale();
   return (
-    <AnimatedPressable
+    <NativePressable
       role={role}
-      style={[MIN_TARGET_STYLE, style, pressStyle]}
-      onPressIn={() => setPressed(true)}
-      onPressOut={() => setPressed(false)}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  target: { minWidth: MIN_TARGET_SIZE, minHeight: MIN_TARGET_SIZE },
+  pressed: { transform: [{ scale: PRESSED_SCALE }] },
+});
