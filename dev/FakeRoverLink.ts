@@ -16,8 +16,8 @@ const REPLIES_BY_CHAR = new Map([
   ['d', 'turning right'],
   ['x', 'stopped'],
 ]);
-const REPLY_DELAY_MS = 30;
 
+export const REPLY_DELAY_MS = 30;
 export const DEFAULT_CONNECT_DELAY_MS = 300;
 
 export type WriteBehavior = 'succeed' | 'fail' | 'stall';

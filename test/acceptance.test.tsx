@@ -13,7 +13,7 @@ import {
   typeChar,
 } from './support/renderApp';
 import { ROVER_A, ROVER_B } from './support/storeHarness';
-import { tapTouchButton } from './support/touch';
+import { tapTouchButton, touchDown } from './support/touch';
 
 async function saveStopChar(char: string) {
   await openScreen('Configuration');
@@ -24,7 +24,7 @@ async function saveStopChar(char: string) {
 
 async function renderTiltingApp() {
   const app = await renderConnectedScreen('Tilt');
-  await tapButton('Start tilt');
+  touchDown('Start tilt');
   await app.emitReadings(RAW_READINGS.flat);
   return app;
 }

@@ -9,6 +9,8 @@ export interface Viewport {
 
 export interface Layout extends Viewport {
   isLandscape: boolean;
+  /** A phone in landscape, as opposed to a tablet. */
+  isShort: boolean;
   /** A small phone, such as 360 by 640 dp. */
   isCompact: boolean;
   /** Text is so large that side-by-side content has to be stacked. */
@@ -16,6 +18,7 @@ export interface Layout extends Viewport {
 }
 
 const COMPACT_MAX_LENGTH = 740;
+const SHORT_MAX_HEIGHT = 500;
 const LARGE_TEXT_MIN_SCALE = 1.3;
 
 export const ViewportContext = createContext<Viewport | null>(null);
@@ -30,6 +33,7 @@ export function useLayout(): Layout {
     height,
     fontScale,
     isLandscape: width > height,
+    isShort: width > height && height <= SHORT_MAX_HEIGHT,
     isCompact: Math.max(width, height) <= COMPACT_MAX_LENGTH,
     isLargeText: fontScale >= LARGE_TEXT_MIN_SCALE,
   };

@@ -41,8 +41,8 @@ export interface DriveState {
   sendCommand: (command: Command, source: Mode) => boolean;
   stopDriving: (trigger: StopTrigger) => void;
   registerInput: (input: ContinuousInput) => Unsubscribe;
-  /** Writes a Stop character of an earlier mapping. Resolves to whether the write succeeded. */
-  writeStopChar: (char: string) => Promise<boolean>;
+  /** Writes a Stop character that may belong to an earlier mapping. Creates no SendEvent. */
+  writeStopChar: (char: string) => void;
 }
 
 export type DriveStore = StoreApi<DriveState>;
@@ -123,7 +123,7 @@ export function createDriveStore(
       lastSent: null,
       canDrive,
       stopDriving,
-      writeStopChar: writeChar,
+      writeStopChar: (char) => void writeChar(char),
 
       enterMode(mode) {
         get().leaveMode();

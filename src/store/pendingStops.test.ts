@@ -67,6 +67,17 @@ test('a Stop that fails on reconnecting is written on the following connection',
   expect(app.getWrittenChars()).toBe('wx');
 });
 
+test('a loss soon after the Stop on reconnecting makes it pending again', async () => {
+  const app = await createLostWhileMovingHarness();
+  await advanceTime(60_000);
+  await app.reconnect();
+
+  app.services.roverLink.dropConnection();
+  await app.reconnect();
+
+  expect(app.getWrittenChars()).toBe('wxx');
+});
+
 test.each([
   [30_000, 'wxx'],
   [30_001, 'wx'],

@@ -25,28 +25,23 @@ export function createPendingStopsStore(
   const store = createStore<PendingStopsState>(() => ({ stopCharsByAddress: new Map() }));
   const movementEndTimesByAddress = new Map<string, number>();
 
-  function wasRecentlyMoving(address: string): boolean {
-    if (isMovement(drive.getState().currentCommand)) return true;
+  function handleLoss(address: string): void {
     const endTime = movementEndTimesByAddress.get(address);
-    return endTime !== undefined && Date.now() - endTime <= UNCONFIRMED_STOP_DURATION_MS;
-  }
+    if (endTime === undefined || Date.now() - endTime > UNCONFIRMED_STOP_DURATION_MS) return;
 
-  function addPendingStop(address: string): void {
     const stopCharsByAddress = new Map(store.getState().stopCharsByAddress);
     stopCharsByAddress.set(address, settings.getState().charMap.stop);
     store.setState({ stopCharsByAddress });
   }
 
-  async function writePendingStop(address: string): Promise<void> {
-    const stopChar = store.getState().stopCharsByAddress.get(address);
+  function handleConnect(address: string): void {
+    const stopCharsByAddress = new Map(store.getState().stopCharsByAddress);
+    const stopChar = stopCharsByAddress.get(address);
     if (stopChar === undefined) return;
 
-    const { connectedAt } = connection.getState();
-    const isWritten = await drive.getState().writeStopChar(stopChar);
-    // A link that closed during the write may not have delivered it, so the entry stays.
-    if (!isWritten || connection.getState().connectedAt !== connectedAt) return;
-
-    const stopCharsByAddress = new Map(store.getState().stopCharsByAddress);
+    drive.getState().writeStopChar(stopChar);
+    // This Stop is as unconfirmed as any other, so a loss soon after it makes it pending again.
+    movementEndTimesByAddress.set(address, Date.now());
     stopCharsByAddress.delete(address);
     store.setState({ stopCharsByAddress });
   }
@@ -58,12 +53,11 @@ export function createPendingStopsStore(
     }
   });
 
+  // The drive store subscribed earlier, so on a loss it has already ended the current movement.
   connection.subscribe(({ state, lastDevice, lastError }, previous) => {
     if (!lastDevice || state === previous.state) return;
-    if (state === 'connected') void writePendingStop(lastDevice.address);
-    else if (lastError === 'linkLost' && wasRecentlyMoving(lastDevice.address)) {
-      addPendingStop(lastDevice.address);
-    }
+    if (state === 'connected') handleConnect(lastDevice.address);
+    else if (lastError === 'linkLost') handleLoss(lastDevice.address);
   });
 
   return store;

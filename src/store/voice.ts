@@ -24,6 +24,7 @@ interface VoiceResult {
 }
 
 export interface VoiceState extends VoiceResult {
+  listening: boolean;
   /** The microphone's input level, from 0 to 1. */
   level: number;
   /** Starts an attempt, or cancels the one that is running. */
@@ -44,7 +45,12 @@ export function createVoiceStore(
 ): VoiceStore {
   let currentAttempt: Attempt | null = null;
 
-  const store = createStore<VoiceState>(() => ({ ...IDLE, level: 0, toggleListening }));
+  const store = createStore<VoiceState>(() => ({
+    ...IDLE,
+    listening: false,
+    level: 0,
+    toggleListening,
+  }));
 
   function toggleListening(): void {
     if (currentAttempt) endAttempt(IDLE);
@@ -59,7 +65,7 @@ export function createVoiceStore(
     const cleanups = currentAttempt?.cleanups ?? [];
     currentAttempt = null;
     cleanups.forEach((cleanup) => cleanup());
-    store.setState({ ...result, level: 0 });
+    store.setState({ ...result, listening: false, level: 0 });
   }
 
   function handleStop(trigger: StopTrigger): void {
@@ -99,7 +105,7 @@ export function createVoiceStore(
     if (!isGranted) return endAttempt({ ...IDLE, status: 'permissionDenied' });
     if (!canListen()) return endAttempt(IDLE);
 
-    store.setState({ ...IDLE, status: 'listening' });
+    store.setState({ ...IDLE, status: 'listening', listening: true });
     attempt.cleanups.push(
       speech.listen({
         onLevel: (level) => store.setState({ level }),

@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 
-import monoMedium from '@assets/fonts/JetBrainsMono-Medium.ttf';
+import monoMedium from '@assets/fonts/JetBrainsMonoNL-Medium.ttf';
 import sansBold from '@assets/fonts/PretendardStd-Bold.otf';
 import sansRegular from '@assets/fonts/PretendardStd-Regular.otf';
 import sansSemiBold from '@assets/fonts/PretendardStd-SemiBold.otf';
@@ -9,11 +9,11 @@ export const FONT_FILES = {
   'Pretendard-Regular': sansRegular,
   'Pretendard-SemiBold': sansSemiBold,
   'Pretendard-Bold': sansBold,
-  'JetBrainsMono-Medium': monoMedium,
+  'JetBrainsMonoNL-Medium': monoMedium,
 };
 
-/** Ligatures are off, so that a reply such as "->" shows the characters that the rover sent. */
-const MONO: TextStyle = { fontFamily: 'JetBrainsMono-Medium', fontVariant: ['no-contextual'] };
+/** The NL cut has no ligatures, so a reply such as "->" shows the characters that were sent. */
+const MONO = { fontFamily: 'JetBrainsMonoNL-Medium' };
 
 export const TEXT_STYLES = {
   title: { fontFamily: 'Pretendard-Bold', fontSize: 22, lineHeight: 28 },

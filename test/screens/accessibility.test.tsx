@@ -27,7 +27,7 @@ function getControls() {
 }
 
 test.each([null, ...SCREEN_LABELS])(
-  'every control behind %j has a role and a name',
+  'every control on the screen opened by %j has a role and a name',
   async (label) => {
     await renderApp();
     if (label) await openScreen(label);
@@ -56,6 +56,14 @@ test.each(['Connection lost', 'Disconnected', 'Not connected – tap Connect'])(
     expect(isAnnounced(text)).toBe(true);
   },
 );
+
+test('Monitor announces the hint after a loss', async () => {
+  const app = await renderConnectedScreen('Monitor');
+
+  app.dropConnection();
+
+  expect(isAnnounced('Not connected – tap Connect')).toBe(true);
+});
 
 test('a validation error is announced', async () => {
   await renderApp();

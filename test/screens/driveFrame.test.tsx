@@ -33,7 +33,7 @@ async function renderMovingApp(modeLabel = 'Remote') {
   if (modeLabel === 'Remote') tapTouchButton('Forward');
   if (modeLabel === 'Voice') await app.speak([{ final: ['forward'] }]);
   if (modeLabel === 'Tilt') {
-    await tapButton('Start tilt');
+    touchDown('Start tilt');
     await app.emitReadings(RAW_READINGS.flat);
     await app.emitReadings(RAW_READINGS.topEdgeDown);
   }

@@ -41,7 +41,7 @@ async function emitKeyboardEvent(eventName: 'keyboardDidShow' | 'keyboardDidHide
 }
 
 test.each(ALL_SCREENS)(
-  'the screen behind %j clears the insets on all four edges',
+  'the screen opened by %j applies the insets on all four edges',
   async (label) => {
     await renderScreen(label);
 
@@ -75,7 +75,7 @@ describe('at 200% font scale', () => {
   const viewport = { ...PORTRAIT, fontScale: 2 };
 
   test.each(ALL_SCREENS)(
-    'each text behind %j either scrolls or has a scale limit',
+    'each text on the screen opened by %j either scrolls or has a scale limit',
     async (label) => {
       await renderScreen(label, viewport);
 
@@ -121,7 +121,7 @@ describe('the keyboard over Configuration in landscape', () => {
     expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 106 });
   });
 
-  test('gives Save back when it closes', async () => {
+  test('shows Save again after it closes', async () => {
     await emitKeyboardEvent('keyboardDidShow');
 
     await emitKeyboardEvent('keyboardDidHide');

@@ -3,11 +3,12 @@ import { act, screen } from 'expo-router/testing-library';
 import { createFakeServices } from '@dev/createFakeServices';
 import { RAW_READINGS } from '@dev/FakeAccelerometer';
 import * as useTheme from '@/theme/useTheme';
-import { getButton, renderConnectedScreen, tapButton } from '@test/support/renderApp';
+import { getButton, renderConnectedScreen } from '@test/support/renderApp';
+import { touchDown } from '@test/support/touch';
 
 async function renderTiltingApp() {
   const app = await renderConnectedScreen('Tilt');
-  await tapButton('Start tilt');
+  touchDown('Start tilt');
   await app.emitReadings(RAW_READINGS.flat);
   return app;
 }
@@ -24,7 +25,7 @@ test('tilt is off by default', async () => {
 test('a phone at a reading angle is asked to be held flat', async () => {
   const app = await renderConnectedScreen('Tilt');
 
-  await tapButton('Start tilt');
+  touchDown('Start tilt');
   await app.emitReadings(RAW_READINGS.bottomEdgeDown);
 
   expect(screen.getByText('Hold the phone flat to begin')).toBeOnTheScreen();
@@ -50,10 +51,10 @@ test('a reading renders only the angle that changed', async () => {
   expect(colorsSpy).toHaveBeenCalledTimes(1);
 });
 
-test('Stop tilt sends one Stop', async () => {
+test('Stop tilt sends one Stop on touch-down', async () => {
   const app = await renderTiltingApp();
 
-  await tapButton('Stop tilt');
+  touchDown('Stop tilt');
 
   expect(app.getWrittenChars()).toBe('x');
 });
@@ -81,6 +82,6 @@ test('without an accelerometer, the toggle is disabled with the reason', async (
 
   await renderConnectedScreen('Tilt', { services });
 
-  expect(screen.getByText(/This phone has no tilt sensor/)).toBeOnTheScreen();
+  expect(screen.getByText(/No tilt sensor/)).toBeOnTheScreen();
   expect(getButton('Start tilt')).toBeDisabled();
 });

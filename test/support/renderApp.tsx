@@ -100,7 +100,7 @@ export async function renderApp({
   };
 }
 
-/** A cold start, a connection to ROVER_A, and the screen behind Home's `tileLabel`. */
+/** A cold start, a connection to ROVER_A, and the screen that Home's `tileLabel` opens. */
 export async function renderConnectedScreen(tileLabel: string, options?: RenderOptions) {
   const app = await renderApp(options);
   await connectRover();

@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 
+import { useLayout } from '@/hooks/useLayout';
 import { useSettingsForm } from '@/hooks/useStores';
 import { COMMAND_LABELS, type Command } from '@/lib/commands';
 import { MIN_TARGET_SIZE, SPACING } from '@/theme/metrics';
@@ -27,6 +28,7 @@ export function CharField({ command, isColumn, onFocus }: CharFieldProps): React
   const editChar = useSettingsForm((form) => form.editChar);
   const [isFocused, setIsFocused] = useState(false);
   const fieldY = useRef(0);
+  const isNarrow = useLayout().isCompact && isColumn;
 
   function handleFocus(): void {
     setIsFocused(true);
@@ -43,8 +45,8 @@ export function CharField({ command, isColumn, onFocus }: CharFieldProps): React
     >
       <View style={isColumn ? styles.stackedField : styles.inlineField}>
         <View aria-hidden style={styles.label}>
-          <Icon name={command} size={16} color="accentText" />
-          <Text variant="labelSmall">{COMMAND_LABELS[command]}</Text>
+          {!isNarrow && <Icon name={command} size={16} color="accentText" />}
+          <Text variant={isNarrow ? 'captionStrong' : 'labelSmall'}>{COMMAND_LABELS[command]}</Text>
         </View>
         <TextInput
           aria-label={COMMAND_LABELS[command]}
@@ -99,8 +101,6 @@ const useStyles = createStylesHook((colors) => ({
     textAlign: 'center',
     color: colors.text,
     backgroundColor: colors.surfaceRaised,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   inlineInput: { width: 72 },
   focusedInput: { borderColor: colors.accentText, borderWidth: 2 },

@@ -16,12 +16,12 @@ interface CharactersCardProps {
 }
 
 export function CharactersCard({ onFieldFocus, style }: CharactersCardProps): ReactNode {
-  const { isLandscape, isLargeText } = useLayout();
+  const { isLargeText, isShort } = useLayout();
   const fieldsY = useRef(0);
-  const hasColumns = isLandscape && !isLargeText;
+  const hasColumns = isShort && !isLargeText;
 
   return (
-    <Card title="Characters" style={style}>
+    <Card title="Characters" style={[isShort && styles.shortCard, style]}>
       <PresetRow />
       <View
         testID="char-fields"
@@ -44,6 +44,7 @@ export function CharactersCard({ onFieldFocus, style }: CharactersCardProps): Re
 }
 
 const styles = StyleSheet.create({
+  shortCard: { gap: SPACING.sm, paddingBottom: SPACING.sm },
   fields: { gap: SPACING.sm },
   columns: { flexDirection: 'row' },
 });

@@ -13,14 +13,14 @@ import { DrivingCard } from './DrivingCard';
 import { FormFooter } from './FormFooter';
 
 export function ConfigurationScreen(): ReactNode {
-  const { isCompact, isLandscape, isLargeText } = useLayout();
+  const { isLandscape, isLargeText, isShort } = useLayout();
   const isKeyboardVisible = useIsKeyboardVisible();
   const scrollView = useRef<ScrollView>(null);
   const focusedFieldY = useRef(0);
 
   // A landscape keyboard leaves about 140 dp: enough for a field and its error, and nothing else.
-  const areBarsVisible = !(isLandscape && isKeyboardVisible);
-  const hasColumns = isLandscape && !isCompact && !isLargeText;
+  const areBarsVisible = !(isShort && isKeyboardVisible);
+  const hasColumns = isLandscape && !isLargeText;
 
   /** Android scrolls a focused input into view, but not the error under it. */
   function scrollToFocusedField(): void {
@@ -36,7 +36,7 @@ export function ConfigurationScreen(): ReactNode {
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <Screen>
         {areBarsVisible && <PageHeader title="Configuration" />}
-        <View style={styles.fill}>
+        <View style={[styles.fill, hasColumns && styles.columnArea]}>
           <ScrollView
             ref={scrollView}
             testID="configuration-form"
@@ -61,6 +61,8 @@ export function ConfigurationScreen(): ReactNode {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   cards: { gap: SPACING.sm },
-  columns: { flexGrow: 1, flexDirection: 'row', maxHeight: 360, gap: SPACING.md },
+  // On a tablet, this keeps Save directly under the cards.
+  columnArea: { maxHeight: 460 },
+  columns: { flexGrow: 1, flexDirection: 'row' },
   wideColumn: { flex: 1.9 },
 });

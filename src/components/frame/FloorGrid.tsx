@@ -42,11 +42,10 @@ const MAJOR_COLUMNS_PATH = getColumnsPath(
   COLUMN_INDICES.filter((index) => index % MAJOR_COLUMN_INTERVAL === 0),
 );
 
-function getRowsPath(width: number): string {
-  return Array.from({ length: ROW_COUNT }, (_, index) => {
-    return `M${-width / 2} ${DRAWING_HEIGHT / ROW_RATIO ** index}h${width}`;
-  }).join('');
-}
+const ROW_TOPS = Array.from(
+  { length: ROW_COUNT },
+  (_, index) => `${100 / ROW_RATIO ** index}%` as const,
+);
 
 /** 1 scrolls the floor towards the viewer, -1 away, and 0 holds it. */
 export type ScrollDirection = -1 | 0 | 1;
@@ -73,17 +72,12 @@ export function FloorGrid({ scrollDirection }: { scrollDirection: ScrollDirectio
     return { transform: [{ scaleY: ROW_RATIO ** rowFraction }] };
   });
 
-  const svgProps = {
-    width: '100%',
-    height: '100%',
-    viewBox: `${-width / 2} 0 ${width} ${DRAWING_HEIGHT}`,
-    preserveAspectRatio: 'none',
-  };
+  const viewBox = `${-width / 2} 0 ${width} ${DRAWING_HEIGHT}`;
   const clearBackground = `${background}00`;
 
   return (
     <View style={[styles.grid, { width, marginLeft: -width / 2 }]}>
-      <Svg {...svgProps}>
+      <Svg width="100%" height="100%" viewBox={viewBox} preserveAspectRatio="none">
         <Defs>
           <RadialGradient id={glowId}>
             <Stop offset={0} stopColor={floorGlow} />
@@ -100,9 +94,9 @@ export function FloorGrid({ scrollDirection }: { scrollDirection: ScrollDirectio
         <Path d={MAJOR_COLUMNS_PATH} stroke={gridMajor} strokeOpacity={0.6} />
       </Svg>
       <Animated.View testID="floor-rows" style={[StyleSheet.absoluteFill, styles.rows, rowsStyle]}>
-        <Svg {...svgProps}>
-          <Path d={getRowsPath(width)} stroke={gridMinor} />
-        </Svg>
+        {ROW_TOPS.map((top) => (
+          <View key={top} style={[styles.row, { top, backgroundColor: gridMinor }]} />
+        ))}
       </Animated.View>
       <LinearGradient
         colors={[background, background, clearBackground, clearBackground, background]}
@@ -123,4 +117,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   rows: { transformOrigin: 'top' },
+  row: { position: 'absolute', left: 0, right: 0, height: 1 },
 });

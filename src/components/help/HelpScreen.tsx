@@ -37,7 +37,7 @@ export function HelpScreen(): ReactNode {
     <Screen>
       <PageHeader title="Help" />
       <View style={styles.fill}>
-        <ScrollView contentContainerStyle={styles.cards}>
+        <ScrollView persistentScrollbar contentContainerStyle={styles.cards}>
           <Card title="Pairing" icon="bluetooth" style={cardStyle}>
             <NumberedList items={PAIRING_STEPS} />
             <BluetoothSettingsButton />
@@ -59,8 +59,8 @@ export function HelpScreen(): ReactNode {
           <Card title="Out of range" icon="range" style={cardStyle}>
             <Text color="textMuted">
               Stop can’t reach a rover that is out of range, and your phone can take 20 seconds to
-              notice. Only the rover’s sketch can stop it then. When you reconnect, Trundle sends
-              Stop first.
+              notice. Only the rover’s sketch can stop it then. If the link was lost while driving,
+              Trundle sends Stop when you reconnect.
             </Text>
           </Card>
           <Card title="Privacy" icon="shield" style={cardStyle}>

@@ -71,7 +71,9 @@ export function MonitorScreen(): ReactNode {
         )}
         <ToastArea edge="bottom" />
       </Card>
-      {!isConnected && <ConnectionHint />}
+      <LiveRegion style={isConnected && styles.emptyRegion}>
+        {!isConnected && <ConnectionHint />}
+      </LiveRegion>
     </Screen>
   );
 }
@@ -79,6 +81,8 @@ export function MonitorScreen(): ReactNode {
 const useStyles = createStylesHook((colors) => ({
   card: { flex: 1, padding: 0, gap: 0, overflow: 'hidden' },
   fill: { flex: 1 },
+  // Cancels the screen's gap above the region while it has no content.
+  emptyRegion: { marginTop: -SPACING.sm },
   toolbar: {
     flexDirection: 'row',
     alignItems: 'center',

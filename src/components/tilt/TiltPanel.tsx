@@ -18,7 +18,7 @@ const MESSAGES: Record<TiltStatus, { text: string; color: ColorName }> = {
   off: { text: 'Lean the phone the way you want to go', color: 'textMuted' },
   awaitingNeutral: { text: 'Hold the phone flat to begin', color: 'accentText' },
   active: { text: 'Level the phone to stop', color: 'textMuted' },
-  noSensor: { text: 'This phone has no tilt sensor. Use Remote or Voice.', color: 'warningText' },
+  noSensor: { text: 'No tilt sensor. Use Remote or Voice.', color: 'warningText' },
   sensorTimeout: { text: 'The tilt sensor stopped responding. Start again.', color: 'warningText' },
   displayRotated: {
     text: 'The screen rotated, so tilt stopped. Start again.',
@@ -49,6 +49,7 @@ export function TiltPanel(): ReactNode {
             icon={isEnabled ? 'pause' : 'play'}
             variant={isEnabled ? 'active' : 'primary'}
             isDisabled={!isConnected || status === 'noSensor'}
+            actsOnTouchDown
             onPress={toggleTilt}
             style={styles.toggle}
           />

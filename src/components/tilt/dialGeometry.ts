@@ -34,13 +34,13 @@ export const ZONE_PATHS: Record<Command, string> = {
   stop: `M${-HALF_SIDE} ${-HALF_SIDE}H${HALF_SIDE}V${HALF_SIDE}H${-HALF_SIDE}Z`,
 };
 
-/** Off the positions where the dot usually rests: the centre, and about 25° along each axis. */
+/** Off the positions where the dot usually rests: the centre, and 20° to 30° along each axis. */
 export const LABEL_CENTERS: Record<Command, Point> = {
-  forward: { x: 0, y: -76 },
-  right: { x: 76, y: 0 },
-  backward: { x: 0, y: 76 },
-  left: { x: -76, y: 0 },
-  stop: { x: 0, y: 20 },
+  forward: { x: 0, y: -82 },
+  right: { x: 68, y: 21 },
+  backward: { x: 0, y: 81 },
+  left: { x: -68, y: 21 },
+  stop: { x: 0, y: 21 },
 };
 
 /** Keeps the dot inside the dial without changing its direction from the centre. */

@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
-import { SPACING } from '@/theme/metrics';
+import { MIN_TARGET_SIZE, SPACING } from '@/theme/metrics';
 import { getAccentStyle, getSurfaceStyle } from '@/theme/surfaces';
 import { createStylesHook } from '@/theme/useTheme';
 
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
+import { TouchButton } from './TouchButton';
 
 type ButtonVariant = 'primary' | 'secondary' | 'neutral' | 'active';
 
@@ -26,6 +27,8 @@ export interface ButtonProps {
   icon?: IconName;
   variant?: ButtonVariant;
   isDisabled?: boolean;
+  /** For a button that stops the rover: `onPress` runs on touch-down, also for a second finger. */
+  actsOnTouchDown?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -35,22 +38,39 @@ export function Button({
   icon,
   variant = 'secondary',
   isDisabled = false,
+  actsOnTouchDown = false,
   style,
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const appearance = isDisabled ? 'disabled' : variant;
   const color = CONTENT_COLORS[appearance];
+  const buttonStyle = [styles.button, styles[appearance], style];
 
-  return (
-    <Pressable
-      disabled={isDisabled}
-      onPress={() => onPress()}
-      style={[styles.button, styles[appearance], style]}
-    >
+  const content = (
+    <>
       {icon && <Icon name={icon} color={color} />}
       <Text variant="label" color={color} style={styles.label}>
         {label}
       </Text>
+    </>
+  );
+
+  if (actsOnTouchDown) {
+    return (
+      <TouchButton
+        accessibilityLabel={label}
+        isDisabled={isDisabled}
+        onTouchDown={onPress}
+        onActivate={onPress}
+        style={buttonStyle}
+      >
+        {content}
+      </TouchButton>
+    );
+  }
+  return (
+    <Pressable disabled={isDisabled} onPress={() => onPress()} style={buttonStyle}>
+      {content}
     </Pressable>
   );
 }
@@ -62,6 +82,7 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
+    minHeight: MIN_TARGET_SIZE,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
   },

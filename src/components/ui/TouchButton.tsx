@@ -32,6 +32,7 @@ export function TouchButton({
   style,
   children,
 }: TouchButtonProps): ReactNode {
+  // Links the view to its gesture, which tests cannot otherwise find.
   const testId = useId();
   const { pressStyle, setPressed } = usePressScale();
 

@@ -45,8 +45,8 @@ export function CommandButton(): ReactNode {
   const isConnected = useIsConnected();
   const status = useVoice((voice) => voice.status);
   const toggleListening = useVoice((voice) => voice.toggleListening);
+  const isListening = useVoice((voice) => voice.listening);
 
-  const isListening = status === 'listening';
   const isDisabled = !isConnected || status === 'notAvailable' || status === 'requestingPermission';
   const hasNoMicrophone = status === 'notAvailable' || status === 'permissionDenied';
   const color = isDisabled ? 'textDisabled' : 'onFill';

@@ -23,9 +23,18 @@ export function CommandWords(): ReactNode {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 320,
+    gap: SPACING.xs,
+  },
   chip: {
-    paddingHorizontal: SPACING.sm,
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.sm,
     backgroundColor: colors.surfaceRaised,

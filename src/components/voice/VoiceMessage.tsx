@@ -98,7 +98,7 @@ function OutcomeText(): ReactNode {
 }
 
 export function VoiceMessage(): ReactNode {
-  const isListening = useVoice((voice) => voice.status === 'listening');
+  const isListening = useVoice((voice) => voice.listening);
   const transcript = useVoice((voice) => voice.transcript);
 
   return (

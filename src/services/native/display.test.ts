@@ -1,3 +1,4 @@
+import { emitAppStateEvent, resetAppState } from '@test/support/appState';
 import {
   deviceMotionModule,
   keepAwakeModule,
@@ -7,12 +8,16 @@ import { createHarness } from '@test/support/storeHarness';
 
 import { createNativeDisplay } from './display';
 
-const display = createNativeDisplay();
+let display;
 
 beforeEach(() => {
   jest.resetAllMocks();
+  resetAppState();
+  display = createNativeDisplay();
   deviceMotionModule.removeAllListeners('deviceMotionDidUpdate');
 });
+
+afterEach(() => jest.restoreAllMocks());
 
 function emitOrientation(orientation: number) {
   deviceMotionModule.emit('deviceMotionDidUpdate', { orientation });
@@ -25,6 +30,17 @@ test('reports the first rotation and each change', () => {
   [0, 0, 90, 180, -90, -90].forEach(emitOrientation);
 
   expect(listener.mock.calls).toEqual([[0], [90], [180], [270]]);
+});
+
+test('stops the sensors that the library restarts on a resume after tilt has ended', () => {
+  display.onRotation(jest.fn())();
+  // The native module stops its sensors when its last listener is removed.
+  const stopSensors = jest.fn();
+  jest.spyOn(deviceMotionModule, 'addListener').mockReturnValueOnce({ remove: stopSensors });
+
+  emitAppStateEvent('focus');
+
+  expect(stopSensors).toHaveBeenCalledTimes(1);
 });
 
 describe('on a tablet whose natural orientation is landscape', () => {

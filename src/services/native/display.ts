@@ -1,6 +1,7 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { lockPlatformAsync, unlockAsync } from 'expo-screen-orientation';
 import { DeviceMotion } from 'expo-sensors';
+import { AppState, type NativeEventSubscription } from 'react-native';
 
 import type { Unsubscribe } from '@/lib/createEmitter';
 import type { DisplayRotation } from '@/lib/tilt';
@@ -17,7 +18,7 @@ const KEEP_AWAKE_TAG = 'trundle-drive';
  * expo-screen-orientation reports portrait or landscape instead, which maps to another rotation
  * on a tablet whose natural orientation is landscape.
  */
-function onRotation(listener: (rotation: DisplayRotation) => void): Unsubscribe {
+function subscribeToRotation(listener: (rotation: DisplayRotation) => void): Unsubscribe {
   let lastRotation: DisplayRotation | null = null;
 
   DeviceMotion.setUpdateInterval(READING_INTERVAL_MS);
@@ -30,22 +31,40 @@ function onRotation(listener: (rotation: DisplayRotation) => void): Unsubscribe 
   return () => subscription.remove();
 }
 
-/** These calls reject only when there is no activity, and so no window to configure. */
-function ignoreMissingActivity(): void {}
+/**
+ * Once DeviceMotion has been used, expo-sensors restarts its five sensors on every resume, even
+ * without a listener. Removing the last listener is the only call that stops them.
+ */
+function stopUnobservedSensors(): void {
+  if (!DeviceMotion.hasListeners()) DeviceMotion.addListener(() => {}).remove();
+}
+
+function configureWindow(request: Promise<void>): void {
+  request.catch(() => {
+    // The request rejects only when there is no activity, and so no window to configure.
+  });
+}
 
 export function createNativeDisplay(): Display {
+  let focusSubscription: NativeEventSubscription | undefined;
+
   return {
-    onRotation,
+    onRotation(listener) {
+      // Window focus follows the resume, so the sensors have restarted by then.
+      focusSubscription ??= AppState.addEventListener('focus', stopUnobservedSensors);
+      return subscribeToRotation(listener);
+    },
     setOrientationLocked(isLocked) {
-      const request = isLocked
-        ? lockPlatformAsync({ screenOrientationConstantAndroid: SCREEN_ORIENTATION_LOCKED })
-        : unlockAsync();
-      request.catch(ignoreMissingActivity);
+      configureWindow(
+        isLocked
+          ? lockPlatformAsync({ screenOrientationConstantAndroid: SCREEN_ORIENTATION_LOCKED })
+          : unlockAsync(),
+      );
     },
     setKeepAwake(isKeptAwake) {
       // A recreated activity gets the window flag only if the tag is released first.
-      deactivateKeepAwake(KEEP_AWAKE_TAG).catch(ignoreMissingActivity);
-      if (isKeptAwake) activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(ignoreMissingActivity);
+      configureWindow(deactivateKeepAwake(KEEP_AWAKE_TAG));
+      if (isKeptAwake) configureWindow(activateKeepAwakeAsync(KEEP_AWAKE_TAG));
     },
   };
 }

@@ -58,6 +58,7 @@ export function createNativeRoverLink(): RoverLink {
       lossEmitter.emit();
     }
 
+    // A loss between openSocket's check and these subscriptions makes the first poll fail.
     link.subscriptions = [
       watchSocketLoss(address, reportLoss),
       pollSocketData(address, reportData, reportLoss),

@@ -26,7 +26,7 @@ function abortRecognition(): Promise<void> {
 }
 
 /** Expo's permission calls reject when there is no activity, which counts as a denial. */
-function getIsGranted(response: Promise<{ granted: boolean }>): Promise<boolean> {
+function resolvePermission(response: Promise<{ granted: boolean }>): Promise<boolean> {
   return response.then(
     ({ granted }) => granted,
     () => false,
@@ -68,9 +68,9 @@ export function createNativeSpeech(): Speech {
 
   return {
     isAvailable: () => Recognizer.isRecognitionAvailable(),
-    hasPermission: () => getIsGranted(Recognizer.getPermissionsAsync()),
+    hasPermission: () => resolvePermission(Recognizer.getPermissionsAsync()),
     requestPermission: () =>
-      getIsGranted(enqueuePermissionRequest(() => Recognizer.requestPermissionsAsync())),
+      resolvePermission(enqueuePermissionRequest(() => Recognizer.requestPermissionsAsync())),
     listen,
   };
 }
