@@ -36,7 +36,7 @@ export function DevPanel({
       <ReceivedBytes roverLink={services.roverLink} />
       <InputControls services={services} />
       <FaultControls services={services} activeFaults={activeFaults} onChange={onFaultsChange} />
-      <Card title="Benchmark">
+      <Card title="Benchmark baseline">
         <BaselineButton roverLink={services.roverLink} />
       </Card>
     </ScrollView>

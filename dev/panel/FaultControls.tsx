@@ -25,10 +25,6 @@ const FAULTS: Record<string, SetFault> = {
   'Write error': ({ roverLink }, isOn) => roverLink.setWriteBehavior(isOn ? 'fail' : 'succeed'),
   'Low Energy device': ({ roverLink }, isOn) =>
     roverLink.setDevices(isOn ? [...PAIRED_ROVERS, LOW_ENERGY_ROVER] : [...PAIRED_ROVERS]),
-  'Bluetooth off': ({ bluetooth, roverLink }, isOn) => {
-    bluetooth.setAdapterStatus(isOn ? 'off' : 'ready');
-    if (isOn) roverLink.dropConnection();
-  },
   'Bluetooth denied': ({ bluetooth }, isOn) => bluetooth.setPermissionGranted(!isOn),
   'Microphone denied': ({ speech }, isOn) => speech.setPermission(isOn ? 'denied' : 'granted'),
   'App in background': ({ appLifecycle }, isOn) => appLifecycle.setForeground(!isOn),
@@ -41,7 +37,12 @@ interface FaultControlsProps {
 }
 
 export function FaultControls({ services, activeFaults, onChange }: FaultControlsProps): ReactNode {
-  const { roverLink } = services;
+  const { bluetooth, roverLink } = services;
+
+  function switchBluetoothOff(): void {
+    bluetooth.setAdapterStatus('off');
+    roverLink.dropConnection();
+  }
 
   function updateActiveFaults(label: string, isOn: boolean): void {
     const otherFaults = [...activeFaults].filter((other) => other !== label);
@@ -52,6 +53,7 @@ export function FaultControls({ services, activeFaults, onChange }: FaultControl
     <Card title="Faults">
       <ButtonRow>
         <Button label="Drop the link" onPress={() => roverLink.dropConnection()} />
+        <Button label="Bluetooth off" onPress={switchBluetoothOff} />
         <Button label="Garbled reply" onPress={() => roverLink.emitData('\xf8\x80\r\n')} />
       </ButtonRow>
       {Object.entries(FAULTS).map(([label, setFault]) => (

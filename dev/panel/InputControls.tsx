@@ -3,6 +3,7 @@ import { TextInput } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
 import type { Reading } from '@/lib/tilt';
 import { MIN_TARGET_SIZE, SPACING } from '@/theme/metrics';
 import { getSurfaceStyle } from '@/theme/surfaces';
@@ -46,6 +47,9 @@ export function InputControls({ services }: { services: FakeServices }): ReactNo
         </ButtonRow>
       </Card>
       <Card title="Next phrase">
+        <Text color="textMuted">
+          With none queued, Command hears a script that starts with “go forward”.
+        </Text>
         <TextInput
           aria-label="Next phrase"
           placeholder="Type a phrase to be heard next"

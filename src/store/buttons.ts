@@ -7,11 +7,12 @@ import type { Services } from '@/services/Services';
 import type { DriveStore } from './drive';
 import type { SettingsStore } from './settings';
 
-/** The second tap of a double tap on Home's Remote tile lands within this time. */
+/** The second tap of a double tap on one of Home's mode tiles lands within this time. */
 const ENTRY_GUARD_MS = 300;
 
 export interface ButtonsState {
-  areMovementButtonsEnabled: boolean;
+  /** While true, no control may start a movement or open the microphone. */
+  isEntryGuardActive: boolean;
   pressButton: (command: Command) => void;
   /** Also for a cancelled touch, and for a button that unmounts. */
   releaseButton: (command: Command) => void;
@@ -32,14 +33,14 @@ export function createButtonsStore(
   let heldCommand: Command | null = null;
 
   function sendButtonCommand(command: Command): boolean {
-    if (isMovement(command) && !store.getState().areMovementButtonsEnabled) return false;
+    if (isMovement(command) && store.getState().isEntryGuardActive) return false;
     const isSent = drive.getState().sendCommand(command, 'remote');
     if (isSent) haptics.playPulse();
     return isSent;
   }
 
   const store = createStore<ButtonsState>(() => ({
-    areMovementButtonsEnabled: false,
+    isEntryGuardActive: true,
 
     pressButton(command) {
       if (sendButtonCommand(command) && isMovement(command)) heldCommand = command;
@@ -65,10 +66,10 @@ export function createButtonsStore(
     if (currentCommand !== heldCommand) heldCommand = null;
     if (mode === previous.mode) return;
     clearTimeout(entryGuardTimer);
-    store.setState({ areMovementButtonsEnabled: false });
-    if (mode === 'remote') {
+    store.setState({ isEntryGuardActive: true });
+    if (mode) {
       entryGuardTimer = setTimeout(
-        () => store.setState({ areMovementButtonsEnabled: true }),
+        () => store.setState({ isEntryGuardActive: false }),
         ENTRY_GUARD_MS,
       );
     }

@@ -87,6 +87,15 @@ describe('sending', () => {
     });
   });
 
+  test('the SendEvent is cleared when another device connects', async () => {
+    const app = await createDrivingHarness('remote');
+    app.press('stop');
+
+    await app.connect(ROVER_B);
+
+    expect(app.drive.getState().lastSent).toBeNull();
+  });
+
   test('the write precedes the state update', async () => {
     const app = await createDrivingHarness('remote');
     const writtenCharsAtUpdate: string[] = [];

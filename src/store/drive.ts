@@ -159,8 +159,9 @@ export function createDriveStore(
   appLifecycle.onForegroundChange((isForeground) => {
     if (!isForeground) stopDriving('background');
   });
-  connection.subscribe(({ state }, previous) => {
+  connection.subscribe(({ state, lastDevice }, previous) => {
     if (previous.state === 'connected' && state !== 'connected') stopDriving('linkClosed');
+    if (lastDevice?.address !== previous.lastDevice?.address) store.setState({ lastSent: null });
   });
   return store;
 }

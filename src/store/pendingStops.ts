@@ -40,7 +40,7 @@ export function createPendingStopsStore(
     if (stopChar === undefined) return;
 
     drive.getState().writeStopChar(stopChar);
-    // This Stop is as unconfirmed as any other, so a loss soon after it makes it pending again.
+    // This Stop is unconfirmed too, so a loss soon after it makes it pending again.
     movementEndTimesByAddress.set(address, Date.now());
     stopCharsByAddress.delete(address);
     store.setState({ stopCharsByAddress });

@@ -2,7 +2,13 @@ import { screen } from 'expo-router/testing-library';
 
 import { createFakeServices } from '@dev/createFakeServices';
 import type { SpeechStep } from '@dev/FakeSpeech';
-import { getButton, renderConnectedScreen, tapButton } from '@test/support/renderApp';
+import {
+  connectRover,
+  getButton,
+  renderApp,
+  renderConnectedScreen,
+  tapButton,
+} from '@test/support/renderApp';
 
 test.each<[SpeechStep, string]>([
   [{ level: 0.5 }, 'Listening…'],
@@ -21,6 +27,16 @@ test.each<[SpeechStep, string]>([
 
   expect(screen.getByText(text)).toBeOnTheScreen();
   expect(getButton('Command')).toBeEnabled();
+});
+
+test('a double tap on the Voice tile does not open the microphone', async () => {
+  const app = await renderApp();
+  await connectRover();
+
+  await tapButton('Voice');
+  await tapButton('Command');
+
+  expect(app.services.speech.isListening).toBe(false);
 });
 
 test('a tap while listening cancels', async () => {

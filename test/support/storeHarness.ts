@@ -12,7 +12,7 @@ import type { Settings } from '@/store/settings';
 
 export const [ROVER_A, ROVER_B] = PAIRED_ROVERS;
 
-/** The time for which Remote's movement buttons are disabled. */
+/** The time for which a mode's controls are disabled after entering it. */
 export const ENTRY_GUARD_MS = 300;
 
 export const advanceTime = jest.advanceTimersByTimeAsync;

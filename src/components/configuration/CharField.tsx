@@ -101,6 +101,9 @@ const useStyles = createStylesHook((colors) => ({
     textAlign: 'center',
     color: colors.text,
     backgroundColor: colors.surfaceRaised,
+    // The border shows both the focus and an error, so no outline may cover it.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
   inlineInput: { width: 72 },
   focusedInput: { borderColor: colors.accentText, borderWidth: 2 },

@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   cards: { gap: SPACING.sm },
   // On a tablet, this keeps Save directly under the cards.
-  columnArea: { maxHeight: 460 },
+  columnArea: { maxHeight: 540 },
   columns: { flexGrow: 1, flexDirection: 'row' },
   wideColumn: { flex: 1.9 },
 });

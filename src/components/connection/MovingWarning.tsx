@@ -4,7 +4,7 @@ import { Text } from '../ui/Text';
 
 export function MovingWarning(): ReactNode {
   return (
-    <Text variant="captionStrong" color="warningText">
+    <Text variant="labelSmall" color="warningText">
       Your rover may still be moving.
     </Text>
   );

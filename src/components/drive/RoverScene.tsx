@@ -60,7 +60,7 @@ export function RoverScene(): ReactNode {
   return (
     <View style={styles.scene}>
       {!isFirstRender && <RoverOnGrid />}
-      <ToastArea edge="top" />
+      <ToastArea edge="bottom" />
     </View>
   );
 }

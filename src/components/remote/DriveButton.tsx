@@ -11,9 +11,7 @@ import { DriveButtonFace } from './DriveButtonFace';
 export function DriveButton({ command }: { command: Command }): ReactNode {
   const { pressButton, releaseButton, activateButton } = useStores().buttons.getState();
   const isConnected = useIsConnected();
-  const isEnabled = useButtons(
-    (buttons) => !isMovement(command) || buttons.areMovementButtonsEnabled,
-  );
+  const isGuarded = useButtons((buttons) => isMovement(command) && buttons.isEntryGuardActive);
   const char = useSettings((settings) => settings.charMap[command]);
 
   // Gesture Handler reports nothing when a held button unmounts.
@@ -22,7 +20,7 @@ export function DriveButton({ command }: { command: Command }): ReactNode {
   return (
     <TouchButton
       accessibilityLabel={`${COMMAND_LABELS[command]}, sends ${char}`}
-      isDisabled={!isConnected || !isEnabled}
+      isDisabled={!isConnected || isGuarded}
       onTouchDown={() => pressButton(command)}
       onTouchEnd={() => releaseButton(command)}
       onActivate={() => activateButton(command)}

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 
 import { useIsConnected } from '@/hooks/useConnectionStatus';
 import { useLayout } from '@/hooks/useLayout';
-import { useStores, useVoice } from '@/hooks/useStores';
+import { useButtons, useStores, useVoice } from '@/hooks/useStores';
 import { RADIUS, SPACING, TRANSITION_DURATION_MS } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 
@@ -43,6 +43,7 @@ export function CommandButton(): ReactNode {
   const styles = useStyles();
   const { isCompact } = useLayout();
   const isConnected = useIsConnected();
+  const isGuarded = useButtons((buttons) => buttons.isEntryGuardActive);
   const status = useVoice((voice) => voice.status);
   const toggleListening = useVoice((voice) => voice.toggleListening);
   const isListening = useVoice((voice) => voice.listening);
@@ -58,7 +59,7 @@ export function CommandButton(): ReactNode {
       <FontScaleLimit>
         <Pressable
           aria-busy={isListening}
-          disabled={isDisabled}
+          disabled={isDisabled || isGuarded}
           onPress={toggleListening}
           style={[
             styles.button,
