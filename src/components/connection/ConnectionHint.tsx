@@ -82,6 +82,6 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   actions: { flexDirection: 'row', gap: SPACING.sm },
-  fullRow: { flexGrow: 1, flexBasis: 260 },
+  fullRow: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
   button: { flexGrow: 1 },
 });

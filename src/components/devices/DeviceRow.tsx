@@ -60,9 +60,11 @@ export function DeviceRow({ device }: { device: PairedDevice }): ReactNode {
       onPress={handlePress}
       style={[styles.row, isCurrent && styles.currentRow]}
     >
-      <View style={styles.iconFrame}>
-        <Icon name="bluetooth" color={status === 'lowEnergy' ? 'textMuted' : 'accentText'} />
-      </View>
+      {!isLargeText && (
+        <View style={styles.iconFrame}>
+          <Icon name="bluetooth" color={status === 'lowEnergy' ? 'textMuted' : 'accentText'} />
+        </View>
+      )}
       <View style={styles.texts}>
         <Text variant="label" numberOfLines={3}>
           {getDeviceName(device)}

@@ -13,16 +13,15 @@ import { Pressable } from '../ui/Pressable';
 import { FontScaleLimit, Text } from '../ui/Text';
 
 function Readout({ label, children }: { label: string; children: ReactNode }): ReactNode {
-  const styles = useStyles();
   return (
-    <View style={styles.readout}>
+    <>
       <Text variant="caption" color="textMuted">
         {label}
       </Text>
       <Text variant="mono" color={children ? 'text' : 'textMuted'} numberOfLines={1}>
         {children ?? 'nothing yet'}
       </Text>
-    </View>
+    </>
   );
 }
 
@@ -58,9 +57,13 @@ export function ReadoutStrip(): ReactNode {
         onPress={() => openScreen('/monitor')}
         style={styles.strip}
       >
-        <LastSentReadout />
+        <View style={styles.lastSent}>
+          <LastSentReadout />
+        </View>
         <View style={styles.divider} />
-        <ReplyReadout />
+        <View style={styles.reply}>
+          <ReplyReadout />
+        </View>
         <Icon name="chevronRight" size={16} color="textMuted" />
       </Pressable>
     </FontScaleLimit>
@@ -77,6 +80,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingRight: SPACING.sm,
     paddingVertical: 6,
   },
-  readout: { flex: 1 },
+  lastSent: { minWidth: '42%' },
+  reply: { flex: 1 },
   divider: { alignSelf: 'stretch', width: 1, backgroundColor: colors.border },
 }));

@@ -56,7 +56,7 @@ export function FloorGrid({ scrollDirection }: { scrollDirection: ScrollDirectio
   const glowId = useId();
   const { isLandscape, width: windowWidth } = useLayout();
   // In landscape the parent is on the left, and the grid reaches the window's right edge.
-  const width = isLandscape ? 1.5 * windowWidth : windowWidth;
+  const width = isLandscape ? 1.7 * windowWidth : windowWidth;
   const rowOffset = useSharedValue(0);
 
   useEffect(() => {
