@@ -42,9 +42,8 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const styles = useStyles();
-  const appearance = isDisabled ? 'disabled' : variant;
-  const color = CONTENT_COLORS[appearance];
-  const buttonStyle = [styles.button, styles[appearance], style];
+  const color = CONTENT_COLORS[isDisabled ? 'disabled' : variant];
+  const buttonStyle = [styles.button, styles[variant], isDisabled && styles.disabled, style];
 
   const content = (
     <>
@@ -94,6 +93,6 @@ const useStyles = createStylesHook((colors) => ({
   secondary: {},
   neutral: {},
   active: getAccentStyle(colors),
-  disabled: { backgroundColor: colors.surfaceRaised, paddingHorizontal: SPACING.lg },
+  disabled: { backgroundColor: colors.surfaceRaised, borderColor: colors.border },
   label: { flexShrink: 1, textAlign: 'center' },
 }));
