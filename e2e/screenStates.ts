@@ -28,11 +28,11 @@ const MIXED_DEVICES: PairedDevice[] = [
   { name: 'JDY-23', address: '11:89:9A:A3:40:52', bonded: true, isLowEnergyOnly: true },
 ];
 
-const tap =
+const tapButton =
   (label: string): OpenState =>
   (page) =>
     getButton(page, label).click();
-const run =
+const runInPage =
   (script: () => void): OpenState =>
   (page) =>
     page.evaluate(script);
@@ -77,10 +77,10 @@ async function reloadAsIos(page: Page): Promise<void> {
   await openApp(page);
 }
 
-const dropLink = run(() => devServices.roverLink.dropConnection());
-const refuseConnections = run(() => devServices.roverLink.setRefusing(true));
-const delayConnections = run(() => devServices.roverLink.setConnectDelay(9000));
-const loseLinkWhileMoving = [openConnected('Remote'), tap('Forward'), dropLink];
+const dropLink = runInPage(() => devServices.roverLink.dropConnection());
+const refuseConnections = runInPage(() => devServices.roverLink.setRefusing(true));
+const delayConnections = runInPage(() => devServices.roverLink.setConnectDelay(9000));
+const loseLinkWhileMoving = [openConnected('Remote'), tapButton('Forward'), dropLink];
 const connectLongName: OpenState[] = [
   setDevices(MIXED_DEVICES),
   (page) => connectRover(page, LONG_NAME),
@@ -92,7 +92,12 @@ function getTiltSteps(pose: keyof typeof RAW_READINGS): OpenState[] {
 }
 
 function getSpeechSteps(steps: SpeechStep[], expectedText: string): OpenState[] {
-  return [openConnected('Voice'), queueSpeech(steps), tap('Command'), waitForText(expectedText)];
+  return [
+    openConnected('Voice'),
+    queueSpeech(steps),
+    tapButton('Command'),
+    waitForText(expectedText),
+  ];
 }
 
 export const SCREEN_STATES: Record<string, OpenState[]> = {
@@ -100,68 +105,74 @@ export const SCREEN_STATES: Record<string, OpenState[]> = {
   'home-connected-toast': [connectRover],
   'home-connected': [connectRover, waitForToastToClose],
   'home-long-name': connectLongName,
-  'home-lost-while-moving': [...loseLinkWhileMoving, tap('Back')],
-  'home-unsaved': [tap('Configuration'), tap('FBLRS'), tap('Back')],
+  'home-lost-while-moving': [...loseLinkWhileMoving, tapButton('Back')],
+  'home-unsaved': [tapButton('Configuration'), tapButton('FBLRS'), tapButton('Back')],
   'home-ios': [reloadAsIos],
 
-  'picker-list': [setDevices(MIXED_DEVICES), tap('Connect')],
-  'picker-classroom': [setDevices(createClassroomDevices(50)), tap('Connect')],
+  'picker-list': [setDevices(MIXED_DEVICES), tapButton('Connect')],
+  'picker-classroom': [setDevices(createClassroomDevices(50)), tapButton('Connect')],
   'picker-loading': [
-    run(() => {
+    runInPage(() => {
       devServices.bluetooth.getStatus = () => new Promise(() => {});
     }),
-    tap('Connect'),
+    tapButton('Connect'),
   ],
-  'picker-empty': [setDevices([]), tap('Connect')],
+  'picker-empty': [setDevices([]), tapButton('Connect')],
   'picker-bluetooth-off': [
-    run(() => devServices.bluetooth.setAdapterStatus('off')),
-    tap('Connect'),
+    runInPage(() => devServices.bluetooth.setAdapterStatus('off')),
+    tapButton('Connect'),
   ],
   'picker-no-adapter': [
-    run(() => devServices.bluetooth.setAdapterStatus('noAdapter')),
-    tap('Connect'),
+    runInPage(() => devServices.bluetooth.setAdapterStatus('noAdapter')),
+    tapButton('Connect'),
   ],
-  'picker-denied': [run(() => devServices.bluetooth.setPermissionGranted(false)), tap('Connect')],
-  'picker-list-failed': [run(() => devServices.roverLink.setListFailing(true)), tap('Connect')],
-  'picker-connecting': [delayConnections, tap('Connect'), tap('HC-05')],
-  'picker-connected': [...connectLongName, tap('Connected to')],
+  'picker-denied': [
+    runInPage(() => devServices.bluetooth.setPermissionGranted(false)),
+    tapButton('Connect'),
+  ],
+  'picker-list-failed': [
+    runInPage(() => devServices.roverLink.setListFailing(true)),
+    tapButton('Connect'),
+  ],
+  'picker-connecting': [delayConnections, tapButton('Connect'), tapButton('HC-05')],
+  'picker-connected': [...connectLongName, tapButton('Connected to')],
   'picker-failed': [
     refuseConnections,
-    tap('Connect'),
-    tap('HC-05'),
+    tapButton('Connect'),
+    tapButton('HC-05'),
     waitForText('Could not connect'),
   ],
-  'picker-low-energy': [setDevices(MIXED_DEVICES), tap('Connect'), tap('JDY-23')],
-  'picker-ios': [reloadAsIos, tap('Disconnected')],
+  'picker-low-energy': [setDevices(MIXED_DEVICES), tapButton('Connect'), tapButton('JDY-23')],
+  'picker-ios': [reloadAsIos, tapButton('Disconnected')],
 
-  'remote-disconnected': [tap('Remote')],
-  'remote-idle': [...connectLongName, tap('Remote')],
-  'remote-left': [openConnected('Remote'), tap('Left')],
+  'remote-disconnected': [tapButton('Remote')],
+  'remote-idle': [...connectLongName, tapButton('Remote')],
+  'remote-left': [openConnected('Remote'), tapButton('Left')],
   'remote-lost': loseLinkWhileMoving,
   'remote-reconnecting': [
     ...loseLinkWhileMoving,
     waitForToastToClose,
     delayConnections,
-    tap('Reconnect'),
+    tapButton('Reconnect'),
   ],
   'remote-reconnect-failed': [
     ...loseLinkWhileMoving,
     refuseConnections,
-    tap('Reconnect'),
+    tapButton('Reconnect'),
     waitForText('Could not connect'),
   ],
 
-  'voice-disconnected': [tap('Voice')],
+  'voice-disconnected': [tapButton('Voice')],
   'voice-idle': [openConnected('Voice')],
   'voice-asking': [
-    run(() => devServices.speech.setPermission('prompting')),
+    runInPage(() => devServices.speech.setPermission('prompting')),
     openConnected('Voice'),
-    tap('Command'),
+    tapButton('Command'),
   ],
   'voice-denied': [
-    run(() => devServices.speech.setPermission('denied')),
+    runInPage(() => devServices.speech.setPermission('denied')),
     openConnected('Voice'),
-    tap('Command'),
+    tapButton('Command'),
   ],
   'voice-listening': getSpeechSteps([{ level: 0.8 }, { interim: ['turn'] }], '“turn…”'),
   'voice-matched': [
@@ -175,16 +186,16 @@ export const SCREEN_STATES: Record<string, OpenState[]> = {
   'voice-service-blocked': getSpeechSteps([{ error: 'serviceNotAllowed' }], 'blocked'),
   'voice-language': getSpeechSteps([{ error: 'languageNotSupported' }], 'English is needed'),
   'voice-not-available': [
-    run(() => devServices.speech.setAvailable(false)),
+    runInPage(() => devServices.speech.setAvailable(false)),
     openConnected('Voice'),
   ],
 
-  'tilt-disconnected': [tap('Tilt')],
+  'tilt-disconnected': [tapButton('Tilt')],
   'tilt-off': [openConnected('Tilt')],
   'tilt-awaiting-neutral': [
     openConnected('Tilt'),
     (page) => setReading(page, RAW_READINGS.bottomEdgeDown),
-    tap('Start tilt'),
+    tapButton('Start tilt'),
   ],
   'tilt-stop': getTiltSteps('flat'),
   'tilt-forward': getTiltSteps('topEdgeDown'),
@@ -192,7 +203,7 @@ export const SCREEN_STATES: Record<string, OpenState[]> = {
   'tilt-left': getTiltSteps('leftEdgeDown'),
   'tilt-right': getTiltSteps('rightEdgeDown'),
   'tilt-no-sensor': [
-    run(() => devServices.accelerometer.setAvailable(false)),
+    runInPage(() => devServices.accelerometer.setAvailable(false)),
     openConnected('Tilt'),
   ],
   'tilt-timeout': [
@@ -200,12 +211,12 @@ export const SCREEN_STATES: Record<string, OpenState[]> = {
     (page) => setReading(page, null),
     waitForText('stopped responding'),
   ],
-  'tilt-rotated': [...getTiltSteps('flat'), run(() => devServices.display.setRotation(90))],
+  'tilt-rotated': [...getTiltSteps('flat'), runInPage(() => devServices.display.setRotation(90))],
 
   'configuration-default': [openConnected('Configuration')],
-  'configuration-duplicate': [tap('Configuration'), fillField('Left', 'w')],
+  'configuration-duplicate': [tapButton('Configuration'), fillField('Left', 'w')],
   'configuration-errors': [
-    tap('Configuration'),
+    tapButton('Configuration'),
     fillField('Forward', ''),
     fillField('Backward', ' '),
     fillField('Left', '’'),
@@ -213,13 +224,13 @@ export const SCREEN_STATES: Record<string, OpenState[]> = {
     fillField('Stop', '🚗'),
   ],
   'configuration-saved': [
-    tap('Configuration'),
-    tap('FBLRS'),
+    tapButton('Configuration'),
+    tapButton('FBLRS'),
     (page) => page.getByRole('switch', { name: 'Hold to drive' }).click(),
-    tap('Save'),
+    tapButton('Save'),
   ],
 
-  'monitor-disconnected': [tap('Monitor')],
+  'monitor-disconnected': [tapButton('Monitor')],
   'monitor-empty': [openConnected('Monitor')],
   'monitor-streaming': [
     openConnected('Monitor'),
@@ -233,14 +244,14 @@ export const SCREEN_STATES: Record<string, OpenState[]> = {
     (page) => page.getByTestId('reply-list').evaluate((list) => list.scrollBy(0, 100)),
   ],
   'monitor-unreadable': [openConnected('Monitor'), emitData('ready\r\n\xf8\x80x\xfe\r\n')],
-  'monitor-lost': [...loseLinkWhileMoving, tap('Back'), tap('Monitor')],
+  'monitor-lost': [...loseLinkWhileMoving, tapButton('Back'), tapButton('Monitor')],
 
   help: [openConnected('Help')],
   'help-end': [
-    tap('Help'),
+    tapButton('Help'),
     (page) => page.getByText('Trundle collects nothing').scrollIntoViewIfNeeded(),
   ],
   'not-found': [(page) => openApp(page, '/missing')],
   // A name that is not a string makes the row throw while it renders.
-  error: [setDevices([{ ...ROVER, name: 0 as unknown as string }]), tap('Connect')],
+  error: [setDevices([{ ...ROVER, name: 0 as unknown as string }]), tapButton('Connect')],
 };

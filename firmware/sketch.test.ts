@@ -39,15 +39,15 @@ async function startRover({
   await app.enterMode(mode);
   if (mode === 'tilt') await app.startTilt();
 
-  async function drive(command: Command) {
-    if (mode === 'remote') app.press(command);
-    if (mode === 'voice') await app.speak([{ final: [command] }]);
+  async function giveCommand(command: Command) {
+    if (mode === 'remote') app.pressButton(command);
+    if (mode === 'voice') await app.playSpeech([{ final: [command] }]);
     if (mode === 'tilt') await app.emitReadings(READINGS_BY_COMMAND[command]);
     await advanceTime(ROUND_TRIP_MS);
   }
 
   const getReplies = () => app.monitor.getState().lines.map((line) => line.text);
-  return { app, rover, drive, getReplies };
+  return { app, rover, giveCommand, getReplies };
 }
 
 describe.each<Mode>(['remote', 'voice', 'tilt'])('from %s', (mode) => {
@@ -57,18 +57,18 @@ describe.each<Mode>(['remote', 'voice', 'tilt'])('from %s', (mode) => {
     ['left', '0110'],
     ['right', '1001'],
   ])('%s sets the motor pins to %s', async (command, motorPins) => {
-    const { rover, drive } = await startRover({ mode });
+    const { rover, giveCommand } = await startRover({ mode });
 
-    await drive(command);
+    await giveCommand(command);
 
     expect(rover.getMotorPins()).toBe(motorPins);
   });
 
   test('stop clears the motor pins', async () => {
-    const { rover, drive } = await startRover({ mode });
-    await drive('forward');
+    const { rover, giveCommand } = await startRover({ mode });
+    await giveCommand('forward');
 
-    await drive('stop');
+    await giveCommand('stop');
 
     expect(rover.getMotorPins()).toBe(MOTORS_OFF);
   });
@@ -78,8 +78,8 @@ describe.each<Mode>(['remote', 'voice', 'tilt'])('from %s', (mode) => {
     ['the background', (app) => app.services.appLifecycle.setForeground(false)],
     ['STOP', (app) => app.buttons.getState().pressHeaderStop()],
   ])('%s stops the motors', async (_name, trigger) => {
-    const { app, rover, drive } = await startRover({ mode });
-    await drive('forward');
+    const { app, rover, giveCommand } = await startRover({ mode });
+    await giveCommand('forward');
 
     trigger(app);
     await advanceTime(ROUND_TRIP_MS);
@@ -95,7 +95,7 @@ test('the serial port runs at 9600 baud, within the 2% that a UART tolerates', a
 });
 
 test('each change of command gets one reply line', async () => {
-  const { drive, getReplies } = await startRover();
+  const { giveCommand, getReplies } = await startRover();
 
   for (const command of [
     'forward',
@@ -106,7 +106,7 @@ test('each change of command gets one reply line', async () => {
     'stop',
     'stop',
   ] as const) {
-    await drive(command);
+    await giveCommand(command);
   }
 
   expect(getReplies()).toEqual([
@@ -119,8 +119,8 @@ test('each change of command gets one reply line', async () => {
 });
 
 test('unknown bytes change nothing and get no reply', async () => {
-  const { rover, drive, getReplies } = await startRover();
-  await drive('forward');
+  const { rover, giveCommand, getReplies } = await startRover();
+  await giveCommand('forward');
 
   for (const char of 'S\r\n\0\xff') await rover.write(char);
   await advanceTime(ROUND_TRIP_MS);
@@ -130,8 +130,8 @@ test('unknown bytes change nothing and get no reply', async () => {
 
 describe('STATE pin', () => {
   test('the motors stop when it drops', async () => {
-    const { rover, drive } = await startRover();
-    await drive('forward');
+    const { rover, giveCommand } = await startRover();
+    await giveCommand('forward');
 
     rover.dropConnection();
     await advanceTime(2);
@@ -150,16 +150,16 @@ describe('STATE pin', () => {
   });
 
   test('the rover drives when it is not wired', async () => {
-    const { rover, drive } = await startRover({ isStatePinWired: false });
+    const { rover, giveCommand } = await startRover({ isStatePinWired: false });
 
-    await drive('forward');
+    await giveCommand('forward');
 
     expect(rover.getMotorPins()).toBe(MOTORS_FORWARD);
   });
 
   test('when it is not wired, the Stop on reconnecting ends the movement', async () => {
-    const { app, rover, drive } = await startRover({ isStatePinWired: false });
-    await drive('forward');
+    const { app, rover, giveCommand } = await startRover({ isStatePinWired: false });
+    await giveCommand('forward');
     rover.dropConnection();
     await advanceTime(ROUND_TRIP_MS);
     const motorPinsWhileLost = rover.getMotorPins();
@@ -172,8 +172,8 @@ describe('STATE pin', () => {
 
 describe('command timeout', () => {
   test('is off by default', async () => {
-    const { rover, drive } = await startRover();
-    await drive('forward');
+    const { rover, giveCommand } = await startRover();
+    await giveCommand('forward');
 
     await advanceTime(1000);
 
@@ -186,31 +186,31 @@ describe('command timeout', () => {
   ])('without Repeat, the pins %d ms after Forward are %s', async (elapsedMs, motorPins) => {
     const { app, rover } = await startRover({ image: timeoutImage });
 
-    app.press('forward');
+    app.pressButton('forward');
     await advanceTime(elapsedMs);
 
     expect(rover.getMotorPins()).toBe(motorPins);
   });
 
   test('with Repeat, the rover drives for 3 s without stopping', async () => {
-    const { rover, drive, getReplies } = await startRover({
+    const { rover, giveCommand, getReplies } = await startRover({
       image: timeoutImage,
       isRepeatEnabled: true,
     });
 
-    await drive('forward');
+    await giveCommand('forward');
     await advanceTime(3000);
 
     expect([rover.getMotorPins(), getReplies()]).toEqual([MOTORS_FORWARD, ['going forward']]);
   });
 
   test('with Repeat, it stops a rover that has lost its link and has no STATE wire', async () => {
-    const { rover, drive } = await startRover({
+    const { rover, giveCommand } = await startRover({
       image: timeoutImage,
       isRepeatEnabled: true,
       isStatePinWired: false,
     });
-    await drive('forward');
+    await giveCommand('forward');
 
     rover.dropConnection();
     await advanceTime(510);

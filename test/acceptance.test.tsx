@@ -76,7 +76,7 @@ test('4. A duplicate character is rejected', async () => {
 test('5. A voice command is recognised', async () => {
   const app = await renderConnectedScreen('Voice');
 
-  await app.speak([{ final: ['go left'] }]);
+  await app.playSpeech([{ final: ['go left'] }]);
 
   expect(screen.getByText('“go left”')).toBeOnTheScreen();
   expect(within(screen.getByTestId('matched-command')).getByText('Left')).toBeOnTheScreen();
@@ -86,7 +86,7 @@ test('5. A voice command is recognised', async () => {
 test('6. A voice command is not understood', async () => {
   const app = await renderConnectedScreen('Voice');
 
-  await app.speak([{ final: ['banana'] }]);
+  await app.playSpeech([{ final: ['banana'] }]);
 
   expect(screen.getByText("Not understood: 'banana'")).toBeOnTheScreen();
   expect(app.getWrittenChars()).toBe('');

@@ -3,8 +3,8 @@ import { advanceTime, createDrivingHarness, createHarness } from '@test/support/
 test('repeated taps send the character again', async () => {
   const app = await createDrivingHarness('remote');
 
-  app.press('forward');
-  app.press('forward');
+  app.pressButton('forward');
+  app.pressButton('forward');
 
   expect(app.getWrittenChars()).toBe('ww');
 });
@@ -14,7 +14,7 @@ test('the haptic pulse follows the write', async () => {
   const pulseCountsAtWrite: number[] = [];
   app.services.roverLink.onWrite(() => pulseCountsAtWrite.push(app.services.haptics.pulseCount));
 
-  app.press('forward');
+  app.pressButton('forward');
 
   expect([pulseCountsAtWrite, app.services.haptics.pulseCount]).toEqual([[0], 1]);
 });
@@ -29,7 +29,7 @@ test.each([
   app.drive.getState().enterMode('remote');
   await advanceTime(delayMs);
 
-  app.press(command);
+  app.pressButton(command);
 
   expect(app.getWrittenChars()).toBe(expected);
 });
@@ -37,8 +37,8 @@ test.each([
 test('a release sends nothing by default', async () => {
   const app = await createDrivingHarness('remote');
 
-  app.press('forward');
-  app.release('forward');
+  app.pressButton('forward');
+  app.releaseButton('forward');
 
   expect(app.getWrittenChars()).toBe('w');
 });
@@ -48,30 +48,30 @@ describe('Hold to drive', () => {
 
   test('releasing a button that another one has superseded sends nothing', async () => {
     const app = await createHoldHarness();
-    app.press('forward');
-    app.press('left');
+    app.pressButton('forward');
+    app.pressButton('left');
 
-    app.release('forward');
+    app.releaseButton('forward');
 
     expect(app.getWrittenChars()).toBe('wa');
   });
 
   test('releasing the later of two held buttons sends Stop', async () => {
     const app = await createHoldHarness();
-    app.press('forward');
-    app.press('left');
+    app.pressButton('forward');
+    app.pressButton('left');
 
-    app.release('left');
+    app.releaseButton('left');
 
     expect(app.getWrittenChars()).toBe('wax');
   });
 
   test('a release after STOP sends no second Stop', async () => {
     const app = await createHoldHarness();
-    app.press('forward');
+    app.pressButton('forward');
     app.buttons.getState().pressHeaderStop();
 
-    app.release('forward');
+    app.releaseButton('forward');
 
     expect(app.getWrittenChars()).toBe('wx');
   });
@@ -79,8 +79,8 @@ describe('Hold to drive', () => {
   test('releasing the Stop button sends no second Stop', async () => {
     const app = await createHoldHarness();
 
-    app.press('stop');
-    app.release('stop');
+    app.pressButton('stop');
+    app.releaseButton('stop');
 
     expect(app.getWrittenChars()).toBe('x');
   });

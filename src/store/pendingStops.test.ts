@@ -3,7 +3,7 @@ import { advanceTime, createDrivingHarness, ROVER_B } from '@test/support/storeH
 
 async function createLostWhileMovingHarness() {
   const app = await createDrivingHarness('remote');
-  app.press('forward');
+  app.pressButton('forward');
   await advanceTime(200);
   app.services.roverLink.dropConnection();
   return app;
@@ -12,7 +12,7 @@ async function createLostWhileMovingHarness() {
 test('a link that drops 200 ms after Forward gets x, and nothing else, on Reconnect', async () => {
   const app = await createLostWhileMovingHarness();
 
-  app.press('left');
+  app.pressButton('left');
   await app.reconnect();
   await advanceTime(5000);
 
@@ -83,9 +83,9 @@ test.each([
   [30_001, 'wx'],
 ])('a loss %d ms after a long movement ended leads to %j', async (delayMs, expected) => {
   const app = await createDrivingHarness('remote');
-  app.press('forward');
+  app.pressButton('forward');
   await advanceTime(60_000);
-  app.press('stop');
+  app.pressButton('stop');
   await advanceTime(delayMs);
 
   app.services.roverLink.dropConnection();

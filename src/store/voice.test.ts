@@ -19,7 +19,7 @@ test.each<[SpeechStep[], string]>([
 ])('%j writes %j', async (steps, expected) => {
   const app = await createDrivingHarness('voice');
 
-  await app.speak(steps);
+  await app.playSpeech(steps);
 
   expect(app.getWrittenChars()).toBe(expected);
 });
@@ -27,7 +27,7 @@ test.each<[SpeechStep[], string]>([
 test('an interim Stop ends listening', async () => {
   const app = await createDrivingHarness('voice');
 
-  await app.speak([{ interim: ['stop'] }]);
+  await app.playSpeech([{ interim: ['stop'] }]);
 
   expect(app.services.speech.isListening).toBe(false);
 });
@@ -35,7 +35,7 @@ test('an interim Stop ends listening', async () => {
 test('the input level is exposed while listening', async () => {
   const app = await createDrivingHarness('voice');
 
-  await app.speak([{ level: 0.7 }]);
+  await app.playSpeech([{ level: 0.7 }]);
 
   expect(app.voice.getState().level).toBe(0.7);
 });
@@ -73,7 +73,7 @@ test('a granted permission is not requested again', async () => {
   const app = await createDrivingHarness('voice');
   const requestSpy = jest.spyOn(app.services.speech, 'requestPermission');
 
-  await app.speak([{ final: ['left'] }]);
+  await app.playSpeech([{ final: ['left'] }]);
 
   expect(requestSpy).not.toHaveBeenCalled();
 });
@@ -82,7 +82,7 @@ describe('permission prompt', () => {
   async function createPromptingHarness() {
     const app = await createDrivingHarness('voice');
     app.services.speech.setPermission('prompting');
-    await app.speak([]);
+    await app.playSpeech([]);
     app.services.appLifecycle.setForeground(false);
     return app;
   }

@@ -31,8 +31,8 @@ export const STOP_STEP = createStep('STOP', (app) => app.buttons.getState().pres
 const dropStep = createStep('drop', (app) => app.services.roverLink.dropConnection());
 
 const remoteSteps = COMMANDS.flatMap((command) => [
-  createStep(`press ${command}`, (app) => app.press(command), true),
-  createStep(`release ${command}`, (app) => app.release(command)),
+  createStep(`press ${command}`, (app) => app.pressButton(command), true),
+  createStep(`release ${command}`, (app) => app.releaseButton(command)),
 ]);
 
 const voiceSteps = TRANSCRIPTS.map((transcript) =>

@@ -77,7 +77,7 @@ test('a validation error is announced', async () => {
 test('a voice result is announced', async () => {
   const app = await renderConnectedScreen('Voice');
 
-  await app.speak([{ final: ['go left'] }]);
+  await app.playSpeech([{ final: ['go left'] }]);
 
   expect(isAnnounced('“go left”')).toBe(true);
 });

@@ -31,7 +31,7 @@ async function pressHardwareBack() {
 async function renderMovingApp(modeLabel = 'Remote') {
   const app = await renderConnectedScreen(modeLabel);
   if (modeLabel === 'Remote') tapTouchButton('Forward');
-  if (modeLabel === 'Voice') await app.speak([{ final: ['forward'] }]);
+  if (modeLabel === 'Voice') await app.playSpeech([{ final: ['forward'] }]);
   if (modeLabel === 'Tilt') {
     touchDown('Start tilt');
     await app.emitReadings(RAW_READINGS.flat);

@@ -23,7 +23,7 @@ test.each<[SpeechStep, string]>([
 ])('%j shows "%s" and leaves Command usable', async (step, text) => {
   const app = await renderConnectedScreen('Voice');
 
-  await app.speak([step]);
+  await app.playSpeech([step]);
 
   expect(screen.getByText(text)).toBeOnTheScreen();
   expect(getButton('Command')).toBeEnabled();
@@ -41,7 +41,7 @@ test('a double tap on the Voice tile does not open the microphone', async () => 
 
 test('a tap while listening cancels', async () => {
   const app = await renderConnectedScreen('Voice');
-  await app.speak([]);
+  await app.playSpeech([]);
 
   await tapButton('Command');
 

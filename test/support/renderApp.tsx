@@ -87,7 +87,7 @@ export async function renderApp({
     getWrittenChars: (device: PairedDevice = ROVER_A) =>
       services.roverLink.getWrittenChars(device.address),
 
-    async speak(steps: SpeechStep[]) {
+    async playSpeech(steps: SpeechStep[]) {
       services.speech.queueSteps(steps);
       await tapButton('Command');
       await advanceTime(steps.length * SPEECH_STEP_INTERVAL_MS);

@@ -36,7 +36,7 @@ export function createHarness(serviceOverrides: Partial<Services> = {}) {
     await advanceTime(ENTRY_GUARD_MS);
   }
 
-  async function speak(steps: SpeechStep[]) {
+  async function playSpeech(steps: SpeechStep[]) {
     services.speech.queueSteps(steps);
     stores.voice.getState().toggleListening();
     await advanceTime(steps.length * SPEECH_STEP_INTERVAL_MS);
@@ -59,11 +59,11 @@ export function createHarness(serviceOverrides: Partial<Services> = {}) {
     connect,
     reconnect,
     enterMode,
-    speak,
+    playSpeech,
     emitReadings,
     startTilt,
-    press: (command: Command) => stores.buttons.getState().pressButton(command),
-    release: (command: Command) => stores.buttons.getState().releaseButton(command),
+    pressButton: (command: Command) => stores.buttons.getState().pressButton(command),
+    releaseButton: (command: Command) => stores.buttons.getState().releaseButton(command),
     getWrittenChars: (device: PairedDevice = ROVER_A) =>
       services.roverLink.getWrittenChars(device.address),
     getToastMessage: () => stores.toast.getState().toast?.message,
